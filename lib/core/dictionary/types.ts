@@ -33,6 +33,8 @@ export interface Verb {
   /** The first of `rootTypes`. */
   rootType: RootType;
   rootTypes: RootType[];
+  /** One Russian sentence on what is special about the table. */
+  note: string;
   /** 1 is the commonest verb. */
   frequencyRank: number;
   /** Root, binyan, class words and exceptions, as `parsePattern` reads them. */

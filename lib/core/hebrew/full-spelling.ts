@@ -1,0 +1,57 @@
+/** The Academy of the Hebrew Language's rules for spelling without vowel marks. */
+import { finalShape, GERESH } from "./letter";
+import type { Letter } from "./letter";
+
+/** The ו or י that full spelling adds after a letter to show its vowel. */
+function vowelLetter(
+  letter: Letter,
+  next: Letter | undefined,
+  afterNext: Letter | undefined,
+): string {
+  if (!next) return "";
+  switch (letter.vowel) {
+    case "qubuts":
+    case "qamatsQatan":
+      return next.silent ? "" : "ו";
+    case "holam":
+      // A prefix's o is shown by the silent א alone (יאכל), a stem's is not (למצוא).
+      return next.silent && (next.char === "ו" || letter.role === "prefix") ? "" : "ו";
+    case "hiriq": {
+      const closed = next.vowel === "sheva" && !next.doubled;
+      const beforeYodVav = next.char === "י" && afterNext?.silent && afterNext.char === "ו";
+      return (letter.fullYod ?? !(next.silent || closed || beforeYodVav)) ? "י" : "";
+    }
+    default:
+      return letter.fullYod && !next.silent ? "י" : "";
+  }
+}
+
+/** Inside a word a consonant ו is written twice, and so is a י with no vowel letter beside it. */
+function isWrittenTwice(letter: Letter, before: string, after: string, next?: Letter): boolean {
+  if (letter.silent || !next) return false;
+  return letter.char === "ו" || (letter.char === "י" && !before && !after && !next.silent);
+}
+
+/** What each letter contributes to the word's full spelling. */
+export function spellLettersInFull(letters: readonly Letter[]): string[] {
+  const added = letters.map((letter, at) => vowelLetter(letter, letters[at + 1], letters[at + 2]));
+  let word = "";
+  return letters.map((letter, at) => {
+    const previous = letters[at - 1];
+    const next = letters[at + 1];
+    const shape = next ? letter.char : finalShape(letter);
+    const own = shape.charAt(0) + (shape.endsWith(GERESH) ? GERESH : "");
+    const before = previous?.silent ? previous.char : (added[at - 1] ?? "");
+    const after = added[at] ?? "";
+    const twice = previous !== undefined && isWrittenTwice(letter, before, after, next);
+
+    // No more than two ו or י stand together, and the word's own letters come first.
+    let piece = own;
+    for (const extra of (twice ? own : "") + after) {
+      const run = word + piece + extra + (next?.char === extra ? extra : "");
+      if (!run.endsWith(extra.repeat(3))) piece += extra;
+    }
+    word += piece;
+    return piece;
+  });
+}
