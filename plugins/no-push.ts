@@ -1,0 +1,8 @@
+import { withEntitlementsPlist, type ConfigPlugin } from "expo/config-plugins";
+
+/** expo-notifications asks for the push entitlement, which local reminders do not need. */
+export const withoutPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
