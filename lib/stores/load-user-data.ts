@@ -1,0 +1,9 @@
+import { loadSettings } from "./settings";
+import { userStorage } from "./storage";
+import { loadStudyList } from "./study-list";
+
+/** Fills the stores that the first screen waits for. Never rejects. */
+export async function loadUserData(): Promise<void> {
+  await userStorage.open();
+  await Promise.all([loadSettings(), loadStudyList()]);
+}

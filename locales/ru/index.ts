@@ -1,0 +1,23 @@
+import audio from "./audio.json";
+import backup from "./backup.json";
+import common from "./common.json";
+import dictionary from "./dictionary.json";
+import education from "./education.json";
+import grammar from "./grammar.json";
+import progress from "./progress.json";
+import settings from "./settings.json";
+import study from "./study.json";
+import verb from "./verb.json";
+
+export const ru = {
+  audio,
+  backup,
+  common,
+  dictionary,
+  education,
+  grammar,
+  progress,
+  settings,
+  study,
+  verb,
+};

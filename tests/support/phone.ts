@@ -1,0 +1,6 @@
+/** What the phone tells the app under Jest. Set it before `renderApp`. */
+export const phone = { language: "en" };
+
+export function resetPhone() {
+  phone.language = "en";
+}
