@@ -1,0 +1,1 @@
+export { EducationScreen as default } from "@/lib/features/education/education-screen";

@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "@/lib/components/screen";
+import { AboutSection } from "./about-section";
+import { AppearanceSection } from "./appearance-section";
+import { ReadingSection } from "./reading-section";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation("settings");
+  return (
+    <Screen title={t("title")} scroll>
+      <AppearanceSection />
+      <ReadingSection />
+      <AboutSection />
+    </Screen>
+  );
+}
