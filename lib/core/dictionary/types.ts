@@ -41,6 +41,12 @@ export interface Verb {
   pattern: string;
 }
 
+/** What a row of a list shows. It is much cheaper to read than the whole `Verb`. */
+export type VerbSummary = Pick<
+  Verb,
+  "id" | "infinitive" | "infinitivePlain" | "root" | "binyan" | "translations"
+>;
+
 export interface VerbForm extends WrittenWord, CellFeatures {
   /** `<verbId>:<cell>`, with `:variant` after it for a second form. */
   id: string;

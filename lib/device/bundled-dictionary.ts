@@ -1,0 +1,15 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- only `require` loads JSON on first use */
+import { lazyBundle } from "@/lib/core/dictionary/bundle";
+import type { Bundle } from "@/lib/core/dictionary/bundle";
+import { createDictionary } from "@/lib/core/dictionary/dictionary";
+
+/** The dictionary that ships with the app. `npm run build:data` writes its files. */
+export const dictionary = createDictionary(
+  lazyBundle({
+    about: () => require("@/assets/generated/dictionary/about.json") as Bundle["about"],
+    verbs: () => require("@/assets/generated/dictionary/verbs.json") as Bundle["verbs"],
+    details: () => require("@/assets/generated/dictionary/details.json") as Bundle["details"],
+    spellings: () => require("@/assets/generated/dictionary/spellings.json") as Bundle["spellings"],
+    phonemes: () => require("@/assets/generated/dictionary/phonemes.json") as Bundle["phonemes"],
+  }),
+);

@@ -1,0 +1,3 @@
+import { ensureData } from "./data/ensure-data";
+
+void ensureData();
