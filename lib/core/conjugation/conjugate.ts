@@ -1,5 +1,4 @@
 /** A verb's whole table, its headword and the words derived from it. */
-import { needsPatah } from "../hebrew/letter";
 import type { Letter } from "../hebrew/letter";
 import { readPointed } from "../hebrew/read-pointed";
 import { writeWord } from "../hebrew/write-word";
@@ -9,9 +8,9 @@ import type { Observer } from "./derive";
 import type { Target } from "./endings";
 import { CELL_FEATURES, CELLS } from "./grammar";
 import type { Cell, Tense, VariantLabel } from "./grammar";
+import { otherStandard } from "./other-standard";
 import { isPassive } from "./pattern";
 import type { Pattern, Slot } from "./pattern";
-import { takesHataf } from "./rules/gutturals";
 import type { Form } from "./stems";
 
 export interface TableCell {
@@ -51,28 +50,16 @@ export function mainLetters(pattern: Pattern, slot: Slot, observe?: Observer): L
   return slotLetters(pattern, EVERYDAY_PLURALS[slot] ?? slot, observe);
 }
 
-/** The same verb in its other standard pointing: יַחְזֹר beside יַחֲזֹר, הַבְטֵחַ beside הַבְטַח. */
-function otherPointing(pattern: Pattern): Pattern | null {
-  const { root, binyan, classes } = pattern;
-  if (binyan === "hifil" && root.slice(-1).some(needsPatah)) {
-    return { ...pattern, classes: new Set([...classes, "long-e"]) };
-  }
-  if (root[0]?.char !== "ח" || (binyan !== "paal" && binyan !== "nifal")) return null;
-  const kept = [...classes].filter((word) => word !== "hataf" && word !== "sheva");
-  return { ...pattern, classes: new Set([...kept, takesHataf(pattern) ? "sheva" : "hataf"]) };
-}
-
 function secondForm(pattern: Pattern, cell: Cell): [VariantLabel, Letter[]] | null {
   if (cell in EVERYDAY_PLURALS) return ["literary", slotLetters(pattern, cell)];
   const isPastPlural = cell === "past.2mp" || cell === "past.2fp";
   const listed = pattern.exceptions.get(cell);
   if (listed)
     return listed[1] ? [isPastPlural ? "spoken" : "alternative", readPointed(listed[1])] : null;
-  if (isPastPlural && pattern.binyan !== "nifal") {
+  const other = otherStandard(pattern);
+  if (isPastPlural && (pattern.binyan === "paal" || pattern.binyan === "hifil"))
     return ["spoken", derive(pattern, { ...targetOf(cell), spoken: true })];
-  }
-  const other = otherPointing(pattern);
-  return other && ["alternative", derive(other, targetOf(cell))];
+  return other && [other.label, derive(other.pattern, targetOf(cell))];
 }
 
 /** Every cell that the verb has, in the order of `CELLS`. */

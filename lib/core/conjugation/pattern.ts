@@ -15,6 +15,7 @@ const CLASS_WORDS = {
   "o-prefix": ["paal"],
   "e-prefix": ["paal", "hifil"],
   "i-prefix": ["paal", "nifal"],
+  "u-prefix": ["hufal"],
   "e-present": ["paal", "nifal"],
   "e-past": ["paal"],
   "t-infinitive": ["paal"],

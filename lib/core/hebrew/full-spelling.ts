@@ -3,16 +3,15 @@ import { finalShape, GERESH } from "./letter";
 import type { Letter } from "./letter";
 
 /** The ו or י that full spelling adds after a letter to show its vowel. */
-function vowelLetter(
-  letter: Letter,
-  next: Letter | undefined,
-  afterNext: Letter | undefined,
-): string {
+function vowelLetter(letter: Letter, at: number, letters: readonly Letter[]): string {
+  const [previous, next, afterNext] = [letters[at - 1], letters[at + 1], letters[at + 2]];
   if (!next) return "";
   switch (letter.vowel) {
     case "qubuts":
-    case "qamatsQatan":
       return next.silent ? "" : "ו";
+    case "qamatsQatan":
+      // The second o of הָעָבְרָה only echoes the first.
+      return previous?.vowel === "qamatsQatan" ? "" : "ו";
     case "holam":
       // A prefix's o is shown by the silent א alone (יאכל), a stem's is not (למצוא).
       return next.silent && (next.char === "ו" || letter.role === "prefix") ? "" : "ו";
@@ -34,7 +33,7 @@ function isWrittenTwice(letter: Letter, before: string, after: string, next?: Le
 
 /** What each letter contributes to the word's full spelling. */
 export function spellLettersInFull(letters: readonly Letter[]): string[] {
-  const added = letters.map((letter, at) => vowelLetter(letter, letters[at + 1], letters[at + 2]));
+  const added = letters.map(vowelLetter);
   let word = "";
   return letters.map((letter, at) => {
     const previous = letters[at - 1];

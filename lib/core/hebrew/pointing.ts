@@ -11,10 +11,13 @@ function pointLetter(letter: Letter, previous?: Letter, next?: Letter): string {
     return pointLetter({ ...letter, char: "ה" }, previous, next);
 
   const shape = next ? letter.char : finalShape(letter);
-  const vowel = letter.vowel ?? (shape === "ך" ? "sheva" : null);
+  const dotted = hasDagesh(letter, previous);
+  // A last letter shows its sheva only in ךְ and תְּ: כָּתַבְתְּ, but קָנִית.
+  const dropsSheva = !next && letter.vowel === "sheva" && !dotted;
+  const vowel = (dropsSheva ? null : letter.vowel) ?? (shape === "ך" ? "sheva" : null);
   const marks =
     (shape === "ש" ? SHIN_DOT : "") +
-    (hasDagesh(letter, previous) ? DAGESH : "") +
+    (dotted ? DAGESH : "") +
     (vowel && !isVowelVav(next) ? VOWEL_MARKS[vowel] : "");
   const pointed = shape.endsWith(GERESH) ? shape.charAt(0) + marks + GERESH : shape + marks;
   return pointed.normalize("NFC");

@@ -53,7 +53,7 @@ function prefixVowel(draft: Draft): Vowel {
     case "hifil":
       return form === "past" ? "segol" : "patah";
     default:
-      return takesHataf(pattern) ? "qamatsQatan" : "qubuts";
+      return takesHataf(pattern) && !draft.has("u-prefix") ? "qamatsQatan" : "qubuts";
   }
 }
 
@@ -70,7 +70,8 @@ export function firstGuttural(draft: Draft): void {
   const vowel = prefixVowel(draft);
   prefix.vowel = vowel;
   if (!takesHataf(draft.pattern)) return;
-  first.vowel = draft.after(first)?.vowel === "mobileSheva" ? vowel : (HATAFS[vowel] ?? null);
+  const echo = vowel === "qubuts" ? "patah" : vowel;
+  first.vowel = draft.after(first)?.vowel === "mobileSheva" ? echo : (HATAFS[echo] ?? null);
   first.fullYod = false;
 }
 

@@ -12,9 +12,6 @@ function showsYod({ form, binyan }: Draft): boolean {
 function silenceLast(draft: Draft, char: string, themeVowel: Vowel): void {
   draft.setThemeVowel(themeVowel);
   Object.assign(draft.last, { char, vowel: null, silent: true });
-  // The ת of קָנִית follows a vowel, so it needs no sheva.
-  const next = draft.after(draft.last);
-  if (next?.vowel === "sheva") next.vowel = null;
 }
 
 /** With no ending, the tense shows in the last vowel: קָנָה, קוֹנֶה, יִקְנֶה, קְנֵה. */

@@ -77,8 +77,7 @@ export function doublingReturns(draft: Draft): void {
   if (!last.vowel || isSheva(last.vowel) || (binyan === "hifil" && draft.form === "noun")) return;
   last.doubled = true;
   if (draft.ending !== "nominal" || last.char === "ר" || isGuttural(last)) return;
-  if (theme.vowel === "tsere") theme.vowel = "hiriq";
-  if (theme.vowel === "qamats") theme.vowel = "patah";
+  theme.vowel = binyan === "hifil" ? "hiriq" : "patah";
 }
 
 /** A vowel two syllables before the stress fades: כְּתַבְתֶּם, מְקִימָה, כְּתוּבִים. */
