@@ -91,7 +91,7 @@ export function parsePattern(source: string): Pattern {
       exceptions.set(name, forms.split("/"));
     } else if (!isOneOf(Object.keys(CLASS_WORDS) as ClassWord[], name)) {
       throw new Error(`"${name}" is not a class word`);
-    } else if (!isOneOf(CLASS_WORDS[name], binyan)) {
+    } else if (!CLASS_WORDS[name].some((allowed) => allowed === binyan)) {
       throw new Error(`"${name}" does not apply to ${binyan}`);
     } else {
       classes.add(name);

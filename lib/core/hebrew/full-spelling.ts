@@ -17,8 +17,9 @@ function vowelLetter(letter: Letter, at: number, letters: readonly Letter[]): st
       return next.silent && (next.char === "ו" || letter.role === "prefix") ? "" : "ו";
     case "hiriq": {
       const closed = next.vowel === "sheva" && !next.doubled;
-      const beforeYodVav = next.char === "י" && afterNext?.silent && afterNext.char === "ו";
-      return (letter.fullYod ?? !(next.silent || closed || beforeYodVav)) ? "י" : "";
+      // סיום and חייתי, but קנייה.
+      const beforeYodVowel = next.char === "י" && afterNext?.silent && afterNext.char !== "ה";
+      return (letter.fullYod ?? !(next.silent || closed || beforeYodVowel)) ? "י" : "";
     }
     default:
       return letter.fullYod && !next.silent ? "י" : "";
@@ -44,12 +45,9 @@ export function spellLettersInFull(letters: readonly Letter[]): string[] {
     const after = added[at] ?? "";
     const twice = previous !== undefined && isWrittenTwice(letter, before, after, next);
 
-    // No more than two ו or י stand together, and the word's own letters come first.
-    let piece = own;
-    for (const extra of (twice ? own : "") + after) {
-      const run = word + piece + extra + (next?.char === extra ? extra : "");
-      if (!run.endsWith(extra.repeat(3))) piece += extra;
-    }
+    // A doubled ו or י is written once where that would make three in a row.
+    const crowded = word.endsWith(own) || after === own || next?.char === own;
+    const piece = own + (twice && !crowded ? own : "") + after;
     word += piece;
     return piece;
   });

@@ -32,7 +32,7 @@ function appendLetter(letters: Letter[], cluster: string, role: Role): void {
 
   if (base === "ו" && previous?.vowel === null && (vowel ? vowel === "holam" && !dotted : dotted)) {
     previous.vowel = vowel ?? "qubuts";
-    previous.stressed ||= stressed;
+    if (stressed) previous.stressed = true;
     letters.push({ char: base, vowel: null, role, silent: true });
     return;
   }
@@ -51,7 +51,7 @@ function interpret(letter: Letter, at: number, letters: Letter[]): void {
   const isLast = at === letters.length - 1;
   if (letter.vowel === null) {
     const afterFrontVowel = /^(hiriq|tsere|segol)$/.test(previous?.vowel ?? "");
-    letter.silent ||= letter.char === "י" ? afterFrontVowel : /^[אה]$/.test(letter.char);
+    letter.silent ??= letter.char === "י" ? afterFrontVowel : /^[אה]$/.test(letter.char);
     if (!letter.silent && !isLast) throw new Error(`the letter ${letter.char} has no vowel mark`);
   } else if (letter.vowel === "sheva" && !isLast && letters[at + 1]?.hardness !== "hard") {
     letter.vowel =
