@@ -7,15 +7,18 @@ export type Exercise = (typeof EXERCISES)[number];
 export const GRADES = ["again", "hard", "good", "easy"] as const;
 export type Grade = (typeof GRADES)[number];
 
+/** Bounded, so that a page of attempts from any backup stays small enough to read back. */
+const nameSchema = z.string().max(200);
+
 export const attemptSchema = z.object({
-  id: z.string().min(1),
-  verbId: z.string().min(1),
-  formId: z.string().nullable(),
+  id: nameSchema.min(1),
+  verbId: nameSchema.min(1),
+  formId: nameSchema.nullable(),
   exercise: z.enum(EXERCISES),
   correct: z.boolean(),
   grade: z.enum(GRADES).nullable(),
   at: timestampSchema,
   ms: z.int().min(0),
-  sessionId: z.string().optional(),
+  sessionId: nameSchema.optional(),
 });
 export type Attempt = z.infer<typeof attemptSchema>;

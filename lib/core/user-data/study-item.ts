@@ -16,6 +16,8 @@ export const studyItemSchema = z.object({
   dueAt: timestampSchema,
   lapses: z.int().min(0),
   reps: z.int().min(0),
+  /** When it stopped being new. The daily limit of new verbs counts these. */
+  introducedAt: timestampSchema.optional(),
 });
 export type StudyItem = z.infer<typeof studyItemSchema>;
 
