@@ -1,9 +1,15 @@
+import * as mockAudio from "./fake-audio";
+import { fakeNetwork as mockNetwork, resetNetwork } from "./fake-network";
 import { memoryStorage as mockStorage } from "./memory-storage";
 import { phone as mockPhone, resetPhone } from "./phone";
 import { resetStores, trackedZustand as mockZustand } from "./stores";
 
 jest.mock("zustand", () => mockZustand);
 jest.mock("@/lib/device/storage", () => ({ storage: mockStorage }));
+jest.mock("@/lib/device/audio/bundled-clips", () => mockAudio.fakeBundledClips);
+jest.mock("@/lib/device/audio/player", () => mockAudio.fakePlayer);
+jest.mock("@/lib/device/audio/voice", () => mockAudio.fakeVoice);
+jest.mock("@/lib/device/network", () => mockNetwork);
 jest.mock("expo-localization", () => ({
   useLocales: () => [{ languageCode: mockPhone.language }],
 }));
@@ -11,5 +17,7 @@ jest.mock("expo-localization", () => ({
 beforeEach(() => {
   mockStorage.reset();
   resetPhone();
+  mockAudio.resetAudio();
+  resetNetwork();
   resetStores();
 });

@@ -5,6 +5,7 @@ import { AppState } from "react-native";
 import { ErrorBoundary } from "@/lib/components/error-boundary";
 import { loadFonts } from "@/lib/components/fonts";
 import { loadUserData } from "@/lib/stores/load-user-data";
+import { watchNetwork } from "@/lib/stores/network";
 import { useTheme } from "@/lib/stores/settings";
 import { userStorage } from "@/lib/stores/storage";
 import { guardStackScreen } from "./screen-guards";
@@ -16,6 +17,8 @@ void SplashScreen.preventAutoHideAsync();
 function App(): ReactElement {
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
+
+  useEffect(() => watchNetwork(), []);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", () => void userStorage.flush());
