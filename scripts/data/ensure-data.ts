@@ -1,10 +1,9 @@
-import { createHash } from "node:crypto";
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { LexiconError } from "@/lib/core/lexicon/lexicon";
+import { digestFiles, ROOT, writeWhole } from "../files";
 
-const ROOT = path.join(__dirname, "../..");
 export const DATA_FOLDER = path.join(ROOT, "assets/generated/dictionary");
 /** The digest of the last build's inputs, then the files that it wrote. */
 const STAMP_FILE = path.join(DATA_FOLDER, "inputs.txt");
@@ -27,24 +26,13 @@ function digestInputs(): string {
       .filter((name) => /(?<!\.test)\.(ts|txt)$/.test(name))
       .map((name) => path.join(folder, name)),
   );
-  const hash = createHash("sha256");
-  for (const file of [...INPUT_FILES, ...inFolders.sort()]) {
-    hash.update(file).update(readFileSync(path.join(ROOT, file)));
-  }
-  return hash.digest("hex");
+  return digestFiles([...INPUT_FILES, ...inFolders.sort()]);
 }
 
 function isBuiltFrom(digest: string): boolean {
   if (!existsSync(STAMP_FILE)) return false;
   const [builtFrom, ...files] = readFileSync(STAMP_FILE, "utf8").split("\n");
   return builtFrom === digest && files.every((file) => existsSync(path.join(DATA_FOLDER, file)));
-}
-
-/** A reader, or another build, never sees half a file. */
-function writeWhole(file: string, text: string): void {
-  const draft = `${file}.${process.pid}.tmp`;
-  writeFileSync(draft, text);
-  renameSync(draft, file);
 }
 
 async function build(digest: string): Promise<void> {
