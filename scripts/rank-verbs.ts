@@ -1,5 +1,6 @@
 /** Rewrites data/frequency-order.txt from the public frequency lists. */
-import { writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
 
 import { program } from "commander";
 
@@ -17,14 +18,21 @@ function readCounts(folder: string, name: string): Map<string, number> {
   return counts;
 }
 
+function readCorrections(): Map<string, number> {
+  const text = readFileSync(path.join(__dirname, "../data/frequency-corrections.txt"), "utf8");
+  const rows = [...text.matchAll(/^([a-z]\S*) (\S+)/gm)];
+  return new Map(rows.map(([, id = "", factor]) => [id, Number(factor)]));
+}
+
 function rankVerbs(folder: string): void {
+  const corrections = readCorrections();
   const entries = readLexicon().sort((a, b) => (a.verb.id < b.verb.id ? -1 : 1));
   const spoken = estimateFrequencies(entries, readCounts(folder, "frequency-spoken.tsv"));
   const written = estimateFrequencies(entries, readCounts(folder, "frequency-written.tsv"));
   const ranked = entries
     .map(({ verb }, at) => {
       // A literary verb's count comes mostly from the everyday words that are spelt like its forms.
-      const weight = verb.style === "literary" ? 0.1 : 1;
+      const weight = corrections.get(verb.id) ?? (verb.style === "literary" ? 0.1 : 1);
       return { id: verb.id, score: weight * ((spoken[at] ?? 0) + (written[at] ?? 0)) };
     })
     .sort((a, b) => b.score - a.score);

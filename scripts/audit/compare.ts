@@ -64,7 +64,11 @@ function likeness(a: string, b: string): number {
     (mark) => marks.includes(mark) && marks.splice(marks.indexOf(mark), 1),
   );
   const sameLetters = Number(skeleton(a) === skeleton(b)) + Number(stripMarks(a) === stripMarks(b));
-  return sameLetters + common.length / Math.max(a.length, b.length);
+  return (
+    sameLetters +
+    Number(a.slice(-2) === b.slice(-2)) / 2 +
+    common.length / Math.max(a.length, b.length)
+  );
 }
 
 export interface Comparisons {

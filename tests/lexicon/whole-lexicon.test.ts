@@ -46,9 +46,9 @@ const WORD_RULES: Record<string, (word: WrittenWord) => boolean> = {
   "it has one stress, on a vowel": ({ transcription }) =>
     /^[а-яh]*[аеиоуэюя]\u0301[а-яh]*$/.test(transcription),
   "final letters stand only at the end": ({ text, plain }) =>
-    [text, plain].every((word) => !/[ךםןףץ][^א-ת]*[א-ת]/.test(word)),
+    [text, plain].every((word) => !/[ךםןףץ].*[א-ת]/.test(word)),
   "its last letter has its final shape, unless it is a hard פ": ({ text }) =>
-    !/[כמנצ][^א-ת]*$|פ[^א-ת\u05BC]*$/.test(text),
+    !/[כמנצ][^א-ת]*$|פ(?!.*\u05BC)[^א-ת]*$/.test(text),
   "it is in NFC, with at most one vowel on a letter": ({ text }) =>
     text === text.normalize("NFC") &&
     new RegExp(`^([א-ת][\\u05B0-\\u05BB]?${DOTTED}׳?)+$`).test(text),

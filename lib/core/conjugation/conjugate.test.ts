@@ -40,7 +40,7 @@ test.each([
   ["כתב paal", "future.3fp", "יִכְתְּבוּ literary תִּכְתֹּבְנָה"],
   ["קום paal", "imperative.2fp", "קוּמוּ literary קֹמְנָה"],
   ["חזר paal hataf", "future.3ms", "יַחֲזֹר alternative יַחְזֹר"],
-  ["עבר hufal", "past.3fs", "הָעָבְרָה spoken הֻעַבְרָה"],
+  ["עבר hufal", "past.3fs", "הֻעַבְרָה alternative הָעָבְרָה"],
   ["דבר piel", "past.2mp", "דִּבַּרְתֶּם"],
 ])("%s %s holds %s", (pattern, name, expected) => {
   const cell = conjugate(parsePattern(pattern)).find(({ cell }) => cell === name);

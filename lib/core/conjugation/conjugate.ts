@@ -59,7 +59,7 @@ function secondForm(pattern: Pattern, cell: Cell): [VariantLabel, Letter[]] | nu
   const other = otherStandard(pattern);
   if (isPastPlural && (pattern.binyan === "paal" || pattern.binyan === "hifil"))
     return ["spoken", derive(pattern, { ...targetOf(cell), spoken: true })];
-  return other && [other.label, derive(other.pattern, targetOf(cell))];
+  return other && ["alternative", derive(other, targetOf(cell))];
 }
 
 /** Every cell that the verb has, in the order of `CELLS`. */

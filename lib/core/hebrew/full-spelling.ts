@@ -17,9 +17,10 @@ function vowelLetter(letter: Letter, at: number, letters: readonly Letter[]): st
       return next.silent && (next.char === "ו" || letter.role === "prefix") ? "" : "ו";
     case "hiriq": {
       const closed = next.vowel === "sheva" && !next.doubled;
-      // סיום and חייתי, but קנייה.
-      const beforeYodVowel = next.char === "י" && afterNext?.silent && afterNext.char !== "ה";
-      return (letter.fullYod ?? !(next.silent || closed || beforeYodVowel)) ? "י" : "";
+      // סיום, חייתי and יירה, but קנייה.
+      const besideYod =
+        next.char === "י" && (letter.char === "י" || (afterNext?.silent && afterNext.char !== "ה"));
+      return (letter.fullYod ?? !(next.silent || closed || besideYod)) ? "י" : "";
     }
     default:
       return letter.fullYod && !next.silent ? "י" : "";

@@ -55,7 +55,10 @@ function interpret(letter: Letter, at: number, letters: Letter[]): void {
     if (!letter.silent && !isLast) throw new Error(`the letter ${letter.char} has no vowel mark`);
   } else if (letter.vowel === "sheva" && !isLast && letters[at + 1]?.hardness !== "hard") {
     letter.vowel =
-      letter.doubled || isSheva(previous?.vowel) || letter.char === letters[at + 1]?.char
+      letter.doubled ||
+      previous?.silent ||
+      isSheva(previous?.vowel) ||
+      letter.char === letters[at + 1]?.char
         ? "mobileSheva"
         : "sheva";
   } else if (letter.vowel === "patah" && isLast && needsPatah(letter)) {

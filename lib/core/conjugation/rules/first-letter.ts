@@ -75,7 +75,8 @@ export function yodToVav(draft: Draft): void {
 export function firstAlefIsSilent(draft: Draft): void {
   const { first } = draft;
   const prefix = draft.before(first);
-  if (!prefix || !draft.has("o-prefix") || draft.form !== "future") return;
+  if (!prefix || draft.binyan !== "paal" || !draft.has("o-prefix") || draft.form !== "future")
+    return;
   prefix.vowel = "holam";
   if (prefix.char === "א") draft.remove(first);
   else Object.assign(first, { vowel: null, silent: true });

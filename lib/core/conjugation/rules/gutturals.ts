@@ -53,7 +53,7 @@ function prefixVowel(draft: Draft): Vowel {
     case "hifil":
       return form === "past" ? "segol" : "patah";
     default:
-      return takesHataf(pattern) && !draft.has("u-prefix") ? "qamatsQatan" : "qubuts";
+      return takesHataf(pattern) && draft.has("o-prefix") ? "qamatsQatan" : "qubuts";
   }
 }
 
