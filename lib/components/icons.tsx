@@ -29,6 +29,8 @@ const GLYPHS = {
   radioOn: "radiobox-marked",
   search: "magnify",
   settings: "cog-outline",
+  sortAlphabetical: "sort-alphabetical-variant",
+  sortFrequency: "sort-descending",
   speaker: "volume-high",
   study: "cards-outline",
   subtract: "minus",

@@ -14,13 +14,15 @@ export function goBack(): void {
 
 export interface TopBarProps {
   title?: string;
+  /** Takes the place of a title that is more than plain text. */
+  subject?: ReactNode;
   /** Shows the back arrow. A function takes the place of `goBack`. */
   back?: boolean | (() => void);
   /** Icon buttons at the right. */
   actions?: ReactNode;
 }
 
-export function TopBar({ title, back = false, actions }: TopBarProps): ReactElement {
+export function TopBar({ title, subject, back = false, actions }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -33,6 +35,7 @@ export function TopBar({ title, back = false, actions }: TopBarProps): ReactElem
             {title}
           </Text>
         )}
+        {subject}
       </View>
       {actions}
     </View>
