@@ -45,6 +45,12 @@ export function cellLabel(t: TFunction<"grammar">, cell: Cell): string {
   return t("cell", { tense, pronoun: pronounLabel(t, cell) });
 }
 
+/** «ж. р., мн. ч.», by the form's index in `Derived.forms`. */
+export function participleFormLabel(t: TFunction<"grammar">, formIndex: number): string {
+  const gender = t(`genderShort.${formIndex % 2 === 0 ? "m" : "f"}`);
+  return `${gender}, ${t(`numberShort.${formIndex < 2 ? "sg" : "pl"}`)}`;
+}
+
 /** For a term that starts a line. Not for binyan names, whose Latin h stays small. */
 export function capitalize(label: string): string {
   return label.charAt(0).toUpperCase() + label.slice(1);

@@ -1,0 +1,45 @@
+import { useScrollToTop } from "expo-router";
+import { memo, useRef, type ReactElement } from "react";
+import { Keyboard, VirtualizedList } from "react-native";
+import { useTextRoom } from "@/lib/components/text-room";
+import { verbRowHeight } from "@/lib/components/verb-row";
+import type { SearchResult } from "@/lib/core/search/types";
+import { ResultRow } from "./result-row";
+
+interface ResultListProps {
+  result: SearchResult;
+  /** No row has a match to explain, so all are of one height and none needs measuring. */
+  browsing: boolean;
+}
+
+/** Its items are row numbers: a row is built only when it is about to be seen. */
+export const ResultList = memo(function ResultList({
+  result,
+  browsing,
+}: ResultListProps): ReactElement {
+  const list = useRef<VirtualizedList<number>>(null);
+  useScrollToTop(list);
+  const { fontScale, cramped } = useTextRoom();
+  const height = browsing && !cramped ? verbRowHeight(fontScale) : undefined;
+  return (
+    <VirtualizedList<number>
+      ref={list}
+      testID="results"
+      data={result}
+      getItemCount={() => result.count}
+      getItem={(_, index) => index}
+      keyExtractor={(index) => result.idAt(index)}
+      renderItem={({ index }) => <ResultRow row={result.rowAt(index)} height={height} />}
+      getItemLayout={
+        height === undefined
+          ? undefined
+          : (_, index) => ({ index, length: height, offset: height * index })
+      }
+      initialNumToRender={browsing ? 12 : 8}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      // Not `keyboardDismissMode`, which on the web takes the focus away at any scroll.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+    />
+  );
+});

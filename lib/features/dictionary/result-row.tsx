@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet } from "react-native";
+import { MixedText } from "@/lib/components/mixed-text";
+import { Text } from "@/lib/components/text";
+import { VerbRow } from "@/lib/components/verb-row";
+import { cardParams } from "@/lib/core/dictionary/card-target";
+import type { SearchRow } from "@/lib/core/search/types";
+import { useSettings, useTheme } from "@/lib/stores/settings";
+import { explainMatch, readingsOf } from "./explain-match";
+
+function openCard({ verb, match }: SearchRow): void {
+  Keyboard.dismiss();
+  const target = cardParams(readingsOf(match).map(({ place }) => place));
+  router.navigate({ pathname: "/verb/[id]", params: { id: verb.id, ...target } });
+}
+
+interface ResultRowProps {
+  row: SearchRow;
+  /** Without it the row is as tall as its text. */
+  height: number | undefined;
+}
+
+export const ResultRow = memo(function ResultRow({ row, height }: ResultRowProps): ReactElement {
+  const { t } = useTranslation("dictionary");
+  const { t: grammar } = useTranslation("grammar");
+  const theme = useTheme();
+  const showVowels = useSettings((settings) => settings.showVowels);
+  return (
+    <VerbRow
+      testID="result"
+      verb={row.verb}
+      showVowels={showVowels}
+      onPress={() => openCard(row)}
+      style={[styles.row, theme.border.divider, { height }]}
+    >
+      {row.match?.approximate && (
+        <Text variant="caption" tone="suffix">
+          {t("match.approximate")}
+        </Text>
+      )}
+      {explainMatch({ t, grammar }, row).map((line, index) => (
+        <MixedText key={index} variant="caption" tone="accent">
+          {line}
+        </MixedText>
+      ))}
+    </VerbRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,84 @@
+import { use, type ReactElement, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { HebrewText } from "@/lib/components/hebrew-text";
+import { Text } from "@/lib/components/text";
+import type { Cell } from "@/lib/core/conjugation/grammar";
+import { cellLabel, hebrewPronoun, pronounLabel } from "@/lib/i18n/grammar-labels";
+import { useTheme } from "@/lib/stores/settings";
+import { SPACE } from "@/lib/theme/metrics";
+import { MarkedFrame } from "./marked-frame";
+import { ShowVowelsContext } from "./show-vowels";
+import { CELL_PADDING, shownVariant, type TableEntry } from "./table-layout";
+import { WordCell } from "./word-cell";
+
+/** A present form serves all three persons. */
+const PERSONS_OF_PRESENT: Partial<Record<Cell, Cell[]>> = {
+  "present.ms": ["future.1s", "future.2ms", "future.3ms"],
+  "present.fs": ["future.1s", "future.2fs", "future.3fs"],
+  "present.mp": ["future.1p", "future.2mp", "future.3mp"],
+  "present.fp": ["future.1p", "future.2fp", "future.3fp"],
+};
+
+const VARIANT_SCALE = 0.85;
+
+interface FormCellProps {
+  entry: TableEntry;
+  fontSize: number;
+  /** It is the form that was searched for. */
+  marked: boolean;
+  ref?: Ref<View>;
+}
+
+export function FormCell({ entry, fontSize, marked, ref }: FormCellProps): ReactElement {
+  const { t } = useTranslation("verb");
+  const { t: grammar } = useTranslation("grammar");
+  const theme = useTheme();
+  const showVowels = use(ShowVowelsContext);
+  const { cell, main } = entry;
+  const name = cellLabel(grammar, cell);
+  const variant = shownVariant(entry, showVowels);
+  const variantName = grammar(`variant.${variant?.variantLabel ?? "alternative"}`);
+  const persons = PERSONS_OF_PRESENT[cell];
+  return (
+    <View ref={ref} testID={cell} collapsable={false} style={styles.cell}>
+      {marked && <MarkedFrame />}
+      <WordCell
+        word={main}
+        fontSize={fontSize}
+        description={marked ? `${name}, ${t("found")}` : name}
+        style={!variant && styles.alone}
+      >
+        <View style={!persons && styles.pronouns}>
+          <Text variant="caption">{pronounLabel(grammar, cell)}</Text>
+          <HebrewText size={15} tone="muted" style={styles.hebrewPronoun}>
+            {(persons ?? [cell]).map((person) => hebrewPronoun(person, showVowels)).join(", ")}
+          </HebrewText>
+        </View>
+      </WordCell>
+      {variant && (
+        <>
+          <View style={[styles.rule, theme.fill.divider]} />
+          <WordCell
+            word={variant}
+            fontSize={Math.round(fontSize * VARIANT_SCALE)}
+            description={`${name}, ${variantName}`}
+          >
+            <Text variant="caption" tone="muted" style={styles.variantName}>
+              {variantName}
+            </Text>
+          </WordCell>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+  alone: { flexGrow: 1 },
+  pronouns: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.xs },
+  hebrewPronoun: { flexGrow: 1 },
+  rule: { height: StyleSheet.hairlineWidth, marginHorizontal: CELL_PADDING },
+  variantName: { fontSize: 13, fontStyle: "italic" },
+});

@@ -1,0 +1,81 @@
+import { useCallback, useRef, useState, type RefCallback, type RefObject } from "react";
+import type { ScrollView, ScrollViewProps, View } from "react-native";
+import { TENSES, type Tense } from "@/lib/core/conjugation/grammar";
+
+type AnchorName = "content" | "marked" | Tense;
+
+/** Gives the `ref` for a view that the card scrolls to. All lie inside `content`. */
+export type Anchor = (name: AnchorName) => RefCallback<View>;
+
+/** By now the headword has scrolled out of sight. */
+const HEADWORD_BOTTOM = 72;
+/** A table is the one being read once its top is this far down the view. */
+const READING_LINE = 0.4;
+/** Where the marked cell comes to rest. It is above the reading line, so its tense is current. */
+const MARKED_LINE = 0.3;
+
+interface CardScroll {
+  scrollView: RefObject<ScrollView | null>;
+  scrollProps: ScrollViewProps;
+  anchor: Anchor;
+  tense: Tense;
+  jumpTo: (tense: Tense) => void;
+  pastHeadword: boolean;
+}
+
+/** Follows the reader down the card, jumps between tenses, and opens at the marked cell. */
+export function useCardScroll(): CardScroll {
+  const scrollView = useRef<ScrollView>(null);
+  const views = useRef(new Map<AnchorName, View | null>());
+  const tops = useRef(new Map<Tense, number>());
+  const heights = useRef({ view: 0, content: 0 });
+  const revealed = useRef(false);
+  /** Where the last jump ended. A short table cannot always reach the reading line. */
+  const jumpedTo = useRef<number | null>(null);
+  const [tense, setTense] = useState<Tense>("past");
+  const [pastHeadword, setPastHeadword] = useState(false);
+
+  const anchor = useCallback<Anchor>((name) => (view) => void views.current.set(name, view), []);
+
+  function measure(name: AnchorName, onTop: (top: number) => void): void {
+    const content = views.current.get("content");
+    if (content) views.current.get(name)?.measureLayout(content, (_left, top) => onTop(top));
+  }
+
+  // Measured afresh, since `onLayout` on the web misses a view that moves but keeps its size.
+  function remeasure(change: Partial<typeof heights.current>): void {
+    const { view, content } = Object.assign(heights.current, change);
+    if (view === 0 || content === 0) return;
+    for (const name of TENSES) measure(name, (top) => tops.current.set(name, top));
+    if (revealed.current) return;
+    revealed.current = true;
+    measure("marked", (top) => {
+      scrollView.current?.scrollTo({ y: Math.max(0, top - view * MARKED_LINE), animated: false });
+    });
+  }
+
+  function jumpTo(target: Tense): void {
+    setTense(target);
+    measure(target, (top) => {
+      jumpedTo.current = Math.min(top, heights.current.content - heights.current.view);
+      scrollView.current?.scrollTo({ y: jumpedTo.current, animated: false });
+    });
+  }
+
+  function follow(offset: number): void {
+    setPastHeadword(offset > HEADWORD_BOTTOM);
+    if (jumpedTo.current !== null && Math.abs(offset - jumpedTo.current) < 2) return;
+    jumpedTo.current = null;
+    const line = offset + heights.current.view * READING_LINE;
+    const passed = TENSES.filter((name) => (tops.current.get(name) ?? Infinity) <= line);
+    setTense(passed[passed.length - 1] ?? "past");
+  }
+
+  const scrollProps: ScrollViewProps = {
+    scrollEventThrottle: 32,
+    onScroll: ({ nativeEvent }) => follow(nativeEvent.contentOffset.y),
+    onLayout: ({ nativeEvent }) => remeasure({ view: nativeEvent.layout.height }),
+    onContentSizeChange: (_width, content) => remeasure({ content }),
+  };
+  return { scrollView, scrollProps, anchor, tense, jumpTo, pastHeadword };
+}

@@ -1,0 +1,80 @@
+import { use, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { HebrewText } from "@/lib/components/hebrew-text";
+import { HebrewWord } from "@/lib/components/hebrew-word";
+import { Pressable } from "@/lib/components/pressable";
+import { SpeakerIcon, useSpeaker } from "@/lib/components/speaker-button";
+import { Text } from "@/lib/components/text";
+import type { WrittenWord } from "@/lib/core/hebrew/written-word";
+import { useSettings } from "@/lib/stores/settings";
+import { SPACE } from "@/lib/theme/metrics";
+import { ShowVowelsContext } from "./show-vowels";
+import { CELL_PADDING, otherSpelling } from "./table-layout";
+
+interface WordCellProps {
+  word: WrittenWord;
+  fontSize: number;
+  /** What a screen reader says after the word. */
+  description: string;
+  /** The line above the word. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A word with its full spelling and transcription. A tap anywhere on it says the word. */
+export function WordCell({
+  word,
+  fontSize,
+  description,
+  children,
+  style,
+}: WordCellProps): ReactElement {
+  const { t } = useTranslation("verb");
+  const showVowels = use(ShowVowelsContext);
+  const showTranscription = useSettings((settings) => settings.showTranscription);
+  const { play, dimmed, hint } = useSpeaker(word);
+  const spelling = otherSpelling(word, showVowels);
+  return (
+    <Pressable
+      label={`${showVowels ? word.text : word.plain}, ${description}`}
+      accessibilityHint={hint ?? t("listen")}
+      onPress={play}
+      style={[styles.cell, style]}
+    >
+      {children}
+      <HebrewWord word={word} showVowels={showVowels} size={fontSize} />
+      <View style={styles.under}>
+        <View style={styles.sound}>
+          <SpeakerIcon dimmed={dimmed} size={16} />
+          {showTranscription && (
+            <Text variant="caption" tone="muted" style={styles.transcription}>
+              {word.transcription}
+            </Text>
+          )}
+        </View>
+        {spelling !== null && (
+          <HebrewText size={16} tone="muted" style={styles.spelling}>
+            {spelling}
+          </HebrewText>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { justifyContent: "flex-start", paddingHorizontal: CELL_PADDING, paddingVertical: 6 },
+  // Where both do not fit one line, the spelling stays next to the word.
+  under: { flexDirection: "row", flexWrap: "wrap-reverse", justifyContent: "flex-end" },
+  sound: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 20,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+  },
+  transcription: { flexShrink: 1 },
+  spelling: { lineHeight: 20 },
+});
