@@ -6,6 +6,7 @@ const root = path.resolve(process.env.EXPORT_DIR ?? "dist");
 export const EXPORT_PATHS = {
   web: path.join(root, "web"),
   native: path.join(root, "native"),
+  audioPack: path.join(root, "audio-pack"),
   testResults: path.join(root, "test-results"),
 };
 

@@ -8,7 +8,7 @@ export interface Clip {
   bytes: Uint8Array;
 }
 
-export interface ShardFile {
+export interface PackFile {
   name: string;
   size: number;
 }
@@ -19,7 +19,7 @@ export interface ClipIndex {
   keys: Strings;
   /** Where each clip would begin if the shards were joined, and then where the last one ends. */
   starts: Numbers;
-  shards: ShardFile[];
+  shards: PackFile[];
 }
 
 export interface ClipPlace {
@@ -66,4 +66,8 @@ export function packClips(
     starts: packStarts(sorted.map(({ bytes }) => bytes)),
     shards: groups.map(({ parts, size }) => ({ name: writeShard(parts), size })),
   };
+}
+
+export function totalSize(files: readonly PackFile[]): number {
+  return files.reduce((sum, { size }) => sum + size, 0);
 }

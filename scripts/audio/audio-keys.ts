@@ -1,0 +1,24 @@
+/** Which sounds ship with the app, and which go into the optional pack. */
+import type { Dictionary } from "@/lib/core/dictionary/dictionary";
+
+const FULLY_BUNDLED_VERBS = 250;
+
+function keysOfForms(dictionary: Dictionary, id: string): string[] {
+  const derived = dictionary.getRelated(id).derived.flatMap(({ forms }) => forms);
+  return [...dictionary.getForms(id), ...derived].map(({ audioKey }) => audioKey);
+}
+
+/** Every headword, and every form, variant and derived word of the commonest verbs. */
+export function bundledKeys(dictionary: Dictionary): Set<string> {
+  const ids = dictionary.listVerbIds();
+  return new Set([
+    ...ids.flatMap((id) => dictionary.getVerb(id)?.headword.audioKey ?? []),
+    ...ids.slice(0, FULLY_BUNDLED_VERBS).flatMap((id) => keysOfForms(dictionary, id)),
+  ]);
+}
+
+export function packKeys(dictionary: Dictionary): Set<string> {
+  const bundled = bundledKeys(dictionary);
+  const all = dictionary.listVerbIds().flatMap((id) => keysOfForms(dictionary, id));
+  return new Set(all.filter((key) => !bundled.has(key)));
+}
