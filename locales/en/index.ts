@@ -4,6 +4,7 @@ import common from "./common.json";
 import dictionary from "./dictionary.json";
 import education from "./education.json";
 import grammar from "./grammar.json";
+import licences from "./licences.json";
 import progress from "./progress.json";
 import settings from "./settings.json";
 import study from "./study.json";
@@ -16,6 +17,7 @@ export const en = {
   dictionary,
   education,
   grammar,
+  licences,
   progress,
   settings,
   study,
