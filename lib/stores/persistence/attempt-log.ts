@@ -69,6 +69,11 @@ export class AttemptLog {
     for (const attempts of newest) onPage(attempts);
   }
 
+  /** Finds the end of the history, after which `put` reads nothing. Never rejects. */
+  async open(): Promise<void> {
+    await this.openTail();
+  }
+
   private openTail(): Promise<Tail> {
     return (this.tail ??= this.readTail());
   }
