@@ -1,0 +1,71 @@
+/** Picks the wrong options of a choice question, so that exactly one option is right. */
+import { lookAlike, readingsOf, shareMeaning, soundAlike } from "./likeness";
+import { inRandomOrder } from "./random";
+import { targetsOf } from "./targets";
+import type { ChoiceExercise, Material, Target } from "./types";
+
+export const OPTION_COUNT = 4;
+
+/** The same binyan before any other, and the list before the dictionary once it is long enough. */
+function* verbIdGroups({ dictionary, items }: Material, { verb }: Target): Generator<string[]> {
+  const sameBinyan = dictionary.listVerbIds({ binyan: verb.binyan });
+  if (items.size >= OPTION_COUNT) {
+    yield sameBinyan.filter((id) => items.has(id));
+    yield [...items.keys()];
+  }
+  yield sameBinyan;
+  yield dictionary.listVerbIds();
+}
+
+/** Other verbs come in the target's own cell where they have it, so only the verb tells. */
+function* candidates(
+  material: Material,
+  exercise: ChoiceExercise,
+  target: Target,
+): Generator<Target> {
+  const { dictionary, items, random } = material;
+  if (exercise === "listen") yield* inRandomOrder(targetsOf(dictionary, target.verb), random);
+  for (const ids of verbIdGroups(material, target)) {
+    for (const id of inRandomOrder(ids, random)) {
+      const verb = dictionary.getVerb(id);
+      if (!verb || (verb.style === "vulgar" && !items.has(id))) continue;
+      const words = targetsOf(dictionary, verb);
+      const word = words.find(({ cell }) => cell === target.cell) ?? words[0];
+      if (word) yield word;
+    }
+  }
+}
+
+/** Tells whether an option would answer the question too, under any reading of its Hebrew. */
+function rightnessTest(
+  { dictionary }: Material,
+  exercise: ChoiceExercise,
+  target: Target,
+): (option: Target) => boolean {
+  if (exercise === "heRu") {
+    const readings = readingsOf(dictionary, target.word);
+    return (option) => readings.some(({ verb }) => shareMeaning(verb, option.verb));
+  }
+  return (option) =>
+    readingsOf(dictionary, option.word).some(({ verb, word }) =>
+      exercise === "listen" ? soundAlike(word, target.word) : shareMeaning(verb, target.verb),
+    );
+}
+
+function duplicates(exercise: ChoiceExercise, a: Target, b: Target): boolean {
+  if (lookAlike(a.word, b.word)) return true;
+  if (exercise !== "listen") return shareMeaning(a.verb, b.verb);
+  return soundAlike(a.word, b.word) || (a.verb.id !== b.verb.id && shareMeaning(a.verb, b.verb));
+}
+
+/** The target and three wrong options, shuffled. */
+export function optionsFor(material: Material, exercise: ChoiceExercise, target: Target): Target[] {
+  const options = [target];
+  const isRightToo = rightnessTest(material, exercise, target);
+  for (const candidate of candidates(material, exercise, target)) {
+    if (options.some((option) => duplicates(exercise, option, candidate))) continue;
+    if (isRightToo(candidate)) continue;
+    if (options.push(candidate) === OPTION_COUNT) break;
+  }
+  return [...inRandomOrder(options, material.random)];
+}

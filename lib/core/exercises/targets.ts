@@ -1,0 +1,22 @@
+import type { Dictionary } from "../dictionary/dictionary";
+import type { Verb } from "../dictionary/types";
+import type { Target } from "./types";
+
+/** The infinitive, and the main form of each cell. The headword comes first. */
+export function targetsOf(dictionary: Dictionary, verb: Verb): Target[] {
+  const forms = dictionary
+    .getForms(verb.id)
+    .filter((form) => !form.variant)
+    .map((form): Target => ({ verb, cell: form.cell, formId: form.id, word: form }));
+  if (verb.hasInfinitive)
+    return [{ verb, cell: null, formId: null, word: verb.headword }, ...forms];
+  return [
+    ...forms.filter(({ cell }) => cell === "past.3ms"),
+    ...forms.filter(({ cell }) => cell !== "past.3ms"),
+  ];
+}
+
+/** The commonest senses: enough to tell a verb, and short enough for a tile. */
+export function glossOf({ translations }: Pick<Verb, "translations">): string {
+  return translations.slice(0, 2).join("; ");
+}
