@@ -1,5 +1,6 @@
 import * as mockAudio from "./fake-audio";
 import { fakeNetwork as mockNetwork, resetNetwork } from "./fake-network";
+import { fakeNotifications as mockNotifications, resetNotifications } from "./fake-notifications";
 import { memoryStorage as mockStorage } from "./memory-storage";
 import { phone as mockPhone, resetPhone } from "./phone";
 import { resetStores, trackedZustand as mockZustand } from "./stores";
@@ -10,6 +11,10 @@ jest.mock("@/lib/device/audio/bundled-clips", () => mockAudio.fakeBundledClips);
 jest.mock("@/lib/device/audio/player", () => mockAudio.fakePlayer);
 jest.mock("@/lib/device/audio/voice", () => mockAudio.fakeVoice);
 jest.mock("@/lib/device/network", () => mockNetwork);
+jest.mock("expo-notifications", () => mockNotifications);
+jest.mock("expo-crypto", () => ({
+  getRandomBytes: jest.requireActual<{ randomBytes: unknown }>("node:crypto").randomBytes,
+}));
 jest.mock("expo-localization", () => ({
   useLocales: () => [{ languageCode: mockPhone.language }],
 }));
@@ -19,5 +24,6 @@ beforeEach(() => {
   resetPhone();
   mockAudio.resetAudio();
   resetNetwork();
+  resetNotifications();
   resetStores();
 });

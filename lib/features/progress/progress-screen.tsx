@@ -1,8 +1,69 @@
-import type { ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { EmptyStudyList } from "@/lib/components/empty-study-list";
 import { Screen } from "@/lib/components/screen";
+import { Divider, SectionHeading } from "@/lib/components/section";
+import { useNow } from "@/lib/components/use-now";
+import { turnsOf } from "@/lib/core/scheduling/queue";
+import { useStudyList } from "@/lib/stores/study-list";
+import { SPACE } from "@/lib/theme/metrics";
+import { ExerciseStatistics } from "./exercise-statistics";
+import { StudyRow } from "./study-row";
+import { useStatistics } from "./use-statistics";
+import { VerbStatistics } from "./verb-statistics";
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation("progress");
-  return <Screen title={t("title")} />;
+  const now = useNow();
+  const items = useStudyList((list) => list.items);
+  const statistics = useStatistics();
+  const turns = useMemo(() => turnsOf(items.values(), now), [items, now]);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = openId === null ? undefined : items.get(openId);
+
+  return (
+    <Screen title={t("title")}>
+      <GestureHandlerRootView>
+        <FlatList
+          data={turns}
+          extraData={statistics}
+          keyExtractor={({ item }) => item.verbId}
+          renderItem={({ item: { item, at }, index }) => (
+            <StudyRow
+              item={item}
+              dueAt={at}
+              count={statistics?.tally.ofVerb(item.verbId)}
+              now={now}
+              first={index === 0}
+              last={index === turns.length - 1}
+              onOpen={setOpenId}
+            />
+          )}
+          ListHeaderComponent={
+            <>
+              <ExerciseStatistics statistics={statistics} now={now} />
+              {turns.length > 0 && <SectionHeading title={t("list", { size: turns.length })} />}
+            </>
+          }
+          ListEmptyComponent={EmptyStudyList}
+          ItemSeparatorComponent={Divider}
+          initialNumToRender={6}
+          windowSize={5}
+          contentContainerStyle={styles.content}
+        />
+      </GestureHandlerRootView>
+      {opened && (
+        <VerbStatistics
+          item={opened}
+          count={statistics?.tally.ofVerb(opened.verbId)}
+          now={now}
+          onClose={() => setOpenId(null)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.sm } });

@@ -4,6 +4,7 @@ import { Screen } from "@/lib/components/screen";
 import { AboutSection } from "./about-section";
 import { AppearanceSection } from "./appearance-section";
 import { ReadingSection } from "./reading-section";
+import { RemindersSection } from "./reminders-section";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation("settings");
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t("title")} scroll>
       <AppearanceSection />
       <ReadingSection />
+      <RemindersSection />
       <AboutSection />
     </Screen>
   );

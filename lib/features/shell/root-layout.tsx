@@ -10,6 +10,7 @@ import { useTheme } from "@/lib/stores/settings";
 import { userStorage } from "@/lib/stores/storage";
 import { guardStackScreen } from "./screen-guards";
 import { useAppearance } from "./use-appearance";
+import { useReminders } from "./use-reminders";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -17,6 +18,7 @@ void SplashScreen.preventAutoHideAsync();
 function App(): ReactElement {
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
+  useReminders();
 
   useEffect(() => watchNetwork(), []);
 

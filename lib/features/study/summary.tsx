@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/lib/components/button";
+import { Screen } from "@/lib/components/screen";
+import { Section } from "@/lib/components/section";
+import { SettingRow } from "@/lib/components/setting-row";
+import type { Score } from "@/lib/core/exercises/session";
+import { SPACE } from "@/lib/theme/metrics";
+import { returnToHub } from "./navigation";
+
+export function Summary({ title, score }: { title: string; score: Score }): ReactElement {
+  const { t } = useTranslation("study");
+  const { correct, total, rescheduled } = score;
+  return (
+    <Screen title={title} back={returnToHub} scroll>
+      <View style={styles.sheet}>
+        <Section title={t("summary.heading")}>
+          <SettingRow
+            label={t("summary.score")}
+            value={t("session.counter", { number: correct, length: total })}
+          />
+          <SettingRow label={t("summary.rescheduled")} value={String(rescheduled)} />
+        </Section>
+        <Button title={t("summary.done")} onPress={returnToHub} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexGrow: 1, justifyContent: "center", gap: SPACE.md, paddingBottom: 2 * SPACE.lg },
+});
