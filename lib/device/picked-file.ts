@@ -1,0 +1,5 @@
+export interface PickedFile {
+  /** In bytes, known before reading. */
+  size: number;
+  text: () => Promise<string>;
+}
