@@ -11,5 +11,9 @@ export const dictionary = createDictionary(
     details: () => require("@/assets/generated/dictionary/details.json") as Bundle["details"],
     spellings: () => require("@/assets/generated/dictionary/spellings.json") as Bundle["spellings"],
     phonemes: () => require("@/assets/generated/dictionary/phonemes.json") as Bundle["phonemes"],
+    derived: () => require("@/assets/generated/dictionary/derived.json") as Bundle["derived"],
+    hebrew: () => require("@/assets/generated/dictionary/hebrew.json") as Bundle["hebrew"],
+    russian: () => require("@/assets/generated/dictionary/russian.json") as Bundle["russian"],
+    sounds: () => require("@/assets/generated/dictionary/sounds.json") as Bundle["sounds"],
   }),
 );

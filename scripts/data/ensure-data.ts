@@ -35,12 +35,21 @@ function isBuiltFrom(digest: string): boolean {
   return builtFrom === digest && files.every((file) => existsSync(path.join(DATA_FOLDER, file)));
 }
 
+/** A file of ASCII loads several times faster, so a few other characters are worth escaping. */
+function toJson(section: unknown): string {
+  const json = JSON.stringify(section);
+  const escaped = json.replace(/[^ -~]/g, (char) => {
+    return `\\u${char.charCodeAt(0).toString(16).padStart(4, "0")}`;
+  });
+  return escaped.length < json.length * 2 ? escaped : json;
+}
+
 async function build(digest: string): Promise<void> {
   const { buildBundle } = await import("./build-bundle");
   const sections = Object.entries(await buildBundle());
   mkdirSync(DATA_FOLDER, { recursive: true });
   for (const [name, section] of sections) {
-    writeWhole(path.join(DATA_FOLDER, `${name}.json`), JSON.stringify(section));
+    writeWhole(path.join(DATA_FOLDER, `${name}.json`), toJson(section));
   }
   writeWhole(STAMP_FILE, [digest, ...sections.map(([name]) => `${name}.json`)].join("\n"));
 }

@@ -9,5 +9,6 @@ import { buildLexicon } from "@/lib/core/lexicon/lexicon";
  */
 export function smallDictionary(lines: readonly string[]): Dictionary {
   const entries = buildLexicon([{ name: "test", text: lines.join("\n") }], []);
-  return createDictionary(packBundle(entries, "test"));
+  const sections = packBundle(entries, () => ({ inflected: [], kindred: [] }));
+  return createDictionary({ ...sections, about: { version: "test" } });
 }

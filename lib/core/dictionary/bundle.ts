@@ -1,7 +1,8 @@
 /** The dictionary as it ships. Everywhere in it a verb is a number: its frequency rank less one. */
+import type { KeyIndex } from "../search/keys/key-index";
 import type { Numbers, Strings } from "./packed";
 import type { Templates } from "./templates";
-import type { DerivedType, Style } from "./types";
+import type { Style } from "./types";
 
 /** What a list needs. */
 export interface VerbsSection {
@@ -21,7 +22,6 @@ export type PackedDetails = [
   family: string,
   pattern: string,
   note: number,
-  derived: [DerivedType, translation: string][],
   relatives: number[],
   partner: number | null,
 ];
@@ -43,6 +43,11 @@ export interface Bundle {
   /** Pointed text, plain text, variant label and segment sizes, separated by tabs. */
   spellings: Templates;
   phonemes: Templates;
+  /** For each verb, the translation of each of `DERIVED_TYPES`, or "". */
+  derived: Strings;
+  hebrew: { forms: KeyIndex; roots: KeyIndex };
+  russian: KeyIndex;
+  sounds: KeyIndex;
 }
 
 /** Gives each section when it is first needed. */

@@ -16,18 +16,28 @@ export interface Strings {
   starts: Numbers;
 }
 
+/** Fewer than any engine's limit on the arguments of one call. */
+const NUMBERS_PER_CHUNK = 2048;
+
+function writeNumbers(values: readonly number[], width: number): string {
+  const codes = new Array<number>(values.length * width);
+  values.forEach((value, index) => {
+    for (let at = width - 1, rest = value; at >= 0; at--, rest = Math.floor(rest / BASE)) {
+      codes[index * width + at] = ZERO + (rest % BASE);
+    }
+  });
+  return String.fromCharCode(...codes);
+}
+
 export function packNumbers(values: readonly number[]): Numbers {
   const largest = values.reduce((a, b) => Math.max(a, b), 0);
   let width = 1;
   while (BASE ** width <= largest) width++;
-  const written = values.map((value) => {
-    let digits = "";
-    for (let rest = value; digits.length < width; rest = Math.floor(rest / BASE)) {
-      digits = String.fromCharCode(ZERO + (rest % BASE)) + digits;
-    }
-    return digits;
-  });
-  return { width, digits: written.join("") };
+  const chunks: string[] = [];
+  for (let at = 0; at < values.length; at += NUMBERS_PER_CHUNK) {
+    chunks.push(writeNumbers(values.slice(at, at + NUMBERS_PER_CHUNK), width));
+  }
+  return { width, digits: chunks.join("") };
 }
 
 export function numberCount({ width, digits }: Numbers): number {
@@ -40,6 +50,17 @@ export function numberAt({ width, digits }: Numbers, index: number): number {
     value = value * BASE + digits.charCodeAt(at) - ZERO;
   }
   return value;
+}
+
+/** How far after `start` the value first occurs before `end`, or -1. The engine does the scan. */
+export function indexOfNumber(numbers: Numbers, value: number, start: number, end: number): number {
+  const { width } = numbers;
+  if (value >= BASE ** width) return -1;
+  const digits = numbers.digits.slice(start * width, end * width);
+  const wanted = writeNumbers([value], width);
+  let at = digits.indexOf(wanted);
+  while (at > 0 && at % width !== 0) at = digits.indexOf(wanted, at + 1);
+  return at < 0 ? -1 : at / width;
 }
 
 /** Where each of several lists begins once they are joined, and then where the last one ends. */
@@ -60,20 +81,16 @@ export function stringAt({ text, starts }: Strings, index: number): string {
   return text.slice(numberAt(starts, index), numberAt(starts, index + 1));
 }
 
-/** In a sorted list, the first index from `low` to `high` whose item is not before `key`. */
-export function lowerBound(list: Strings, key: string, low = 0, high = stringCount(list)): number {
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (stringAt(list, middle) < key) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** The index of `key` in a sorted list, or -1. */
 export function indexOfString(list: Strings, key: string): number {
-  const index = lowerBound(list, key);
-  return index < stringCount(list) && stringAt(list, index) === key ? index : -1;
+  for (let low = 0, high = stringCount(list); low < high;) {
+    const middle = (low + high) >> 1;
+    const item = stringAt(list, middle);
+    if (item === key) return middle;
+    if (item < key) low = middle + 1;
+    else high = middle;
+  }
+  return -1;
 }
 
 /** Keeps each distinct item once. `indexes` tells where every item went. */

@@ -28,6 +28,12 @@ export const PLACES: readonly Place[] = [
 
 export const SLOT_COUNT = PLACES.length;
 
+export function placeOf(slot: number): Place {
+  const place = PLACES[slot];
+  if (!place) throw new RangeError(`there is no slot ${slot}`);
+  return place;
+}
+
 export type SlotWord = WrittenWord & { variantLabel?: VariantLabel };
 
 /** An entry's words by slot, with `undefined` where the verb has none. */

@@ -1,5 +1,5 @@
 /** Reads verbs and their words out of the bundle, one at a time. */
-import { BINYANIM, ROOT_TYPES } from "../conjugation/grammar";
+import { BINYANIM, ROOT_TYPES, VARIANT_LABELS } from "../conjugation/grammar";
 import type { RootType, VariantLabel } from "../conjugation/grammar";
 import { assembleWord } from "../hebrew/write-word";
 import type { Role, Segment, WrittenWord } from "../hebrew/written-word";
@@ -8,6 +8,7 @@ import { indexOfString, numberAt, numberCount, stringAt } from "./packed";
 import { makeDerived, makeForm } from "./records";
 import { PLACES } from "./slots";
 import { fillTemplate } from "./templates";
+import { DERIVED_TYPES } from "./types";
 import type { Derived, Related, Verb, VerbForm, VerbSummary } from "./types";
 
 export const ROLES: readonly Role[] = ["prefix", "stem", "infix", "suffix"];
@@ -56,7 +57,7 @@ export function unpackSpelling({ spellings }: Bundle, verb: number, slot: number
   return {
     text: fields[0] ?? "",
     plain: fields[1] ?? "",
-    variantLabel: fields[2] ? (fields[2] as VariantLabel) : null,
+    variantLabel: fields[2] ? (VARIANT_LABELS[Number(fields[2])] ?? null) : null,
     sizes: fields[3] ?? "",
   };
 }
@@ -127,15 +128,22 @@ export function unpackForms(bundle: Bundle, verb: number): VerbForm[] {
   });
 }
 
+/** `type` is an index into `DERIVED_TYPES`. Empty where the verb has no such word. */
+export function unpackDerivedTranslation({ derived }: Bundle, verb: number, type: number): string {
+  return stringAt(derived, verb * DERIVED_TYPES.length + type);
+}
+
 export function unpackRelated(bundle: Bundle, verb: number): Related {
-  const [, , , , , , translations, relatives, partner] = unpackDetails(bundle, verb);
-  const derived = translations.map(([type, translation]): Derived => {
+  const [, , , , , , relatives, partner] = unpackDetails(bundle, verb);
+  const derived = DERIVED_TYPES.flatMap((type, index): Derived[] => {
+    const translation = unpackDerivedTranslation(bundle, verb, index);
+    if (!translation) return [];
     const words = PLACES.flatMap((place, slot) => {
       if (place.kind !== "derived" || place.type !== type) return [];
       const spelling = unpackSpelling(bundle, verb, slot);
       return spelling.text ? [unpackWord(bundle, verb, slot, spelling)] : [];
     });
-    return makeDerived(unpackId(bundle, verb), type, translation, words);
+    return [makeDerived(unpackId(bundle, verb), type, translation, words)];
   });
   return {
     verbs: relatives.map((relative) => unpackVerb(bundle, relative)),

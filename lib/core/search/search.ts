@@ -1,39 +1,88 @@
+import { BINYANIM } from "../conjugation/grammar";
 import type { Bundle } from "../dictionary/bundle";
 import { numberAt } from "../dictionary/packed";
 import { unpackId, unpackSummary, verbCount } from "../dictionary/unpack";
-import { cleanTyped, stripMarks } from "../hebrew/typed-text";
+import { cleanTyped } from "../hebrew/typed-text";
+import { explain } from "./explain";
+import { findHebrew } from "./hebrew/find-hebrew";
+import { Ranking } from "./ranking";
+import type { Placed } from "./ranking";
+import { findRussian } from "./russian/find-russian";
+import { findSound } from "./sound/find-sound";
 import { MAX_QUERY_LENGTH } from "./types";
-import type { SearchOptions, SearchResult, SearchRow } from "./types";
+import type { ListOrder, SearchOptions, SearchResult, SearchRow } from "./types";
+
+/** The results before any filter. */
+interface Listing {
+  count: number;
+  at: (index: number) => Placed | { verb: number } | undefined;
+}
+
+function listAll(bundle: Bundle, order: ListOrder = "alphabetical"): Listing {
+  const { alphabetical } = bundle.verbs;
+  return {
+    count: verbCount(bundle),
+    at: (index) => ({ verb: order === "frequency" ? index : numberAt(alphabetical, index) }),
+  };
+}
+
+function listMatches(bundle: Bundle, text: string): Listing {
+  const ranking = new Ranking();
+  if (/[א-ת]/.test(text)) findHebrew(bundle, text, ranking);
+  else if (/[а-яё]/i.test(text)) findRussian(bundle, text, ranking);
+  else findSound(bundle, text, ranking);
+  return ranking;
+}
+
+/** The indexes in the listing that pass the filters, or null if there are no filters. */
+function applyFilters(bundle: Bundle, listing: Listing, options: SearchOptions): number[] | null {
+  const { binyanim = [], ids } = options;
+  if (binyanim.length === 0 && !ids) return null;
+  const wanted = BINYANIM.map((binyan) => binyanim.length === 0 || binyanim.includes(binyan));
+  const kept: number[] = [];
+  for (let index = 0, { count } = listing; index < count; index++) {
+    const verb = listing.at(index)?.verb ?? 0;
+    if (!wanted[numberAt(bundle.verbs.binyanim, verb)]) continue;
+    if (!ids || ids.has(unpackId(bundle, verb))) kept.push(index);
+  }
+  return kept;
+}
 
 export function search(bundle: Bundle, query: string, options: SearchOptions): SearchResult {
   const tooLong = query.length > MAX_QUERY_LENGTH;
-  const text = stripMarks(cleanTyped(query)).toLowerCase();
-  const found: { verb: number; row: SearchRow }[] = [];
-  let hiddenCount = 0;
-  for (let at = 0; !tooLong && at < verbCount(bundle); at++) {
-    const byRank = text !== "" || options.order === "frequency";
-    const verb = byRank ? at : numberAt(bundle.verbs.alphabetical, at);
-    const summary = unpackSummary(bundle, verb);
-    const words = [summary.infinitivePlain, summary.root.join(""), ...summary.translations];
-    if (!words.some((word) => word.startsWith(text))) continue;
-    const { binyanim = [], ids } = options;
-    if (
-      (binyanim.length > 0 && !binyanim.includes(summary.binyan)) ||
-      ids?.has(summary.id) === false
-    )
-      hiddenCount++;
-    else found.push({ verb, row: { verb: summary, match: null } });
+  const text = tooLong ? null : cleanTyped(query);
+  const listing =
+    text === null
+      ? new Ranking()
+      : text
+        ? listMatches(bundle, text)
+        : listAll(bundle, options.order);
+  const kept = applyFilters(bundle, listing, options);
+  const count = kept ? kept.length : listing.count;
+  const rows = new Map<number, SearchRow>();
+
+  function itemAt(index: number): Placed | { verb: number } {
+    const item = index >= 0 && index < count ? listing.at(kept?.[index] ?? index) : undefined;
+    if (!item) throw new RangeError(`there is no row ${index} among ${count}`);
+    return item;
   }
-  function at(index: number): { verb: number; row: SearchRow } {
-    const hit = found[index];
-    if (!hit) throw new RangeError(`there is no row ${index}`);
-    return hit;
+
+  function rowAt(index: number): SearchRow {
+    let row = rows.get(index);
+    if (!row) {
+      const item = itemAt(index);
+      const verb = unpackSummary(bundle, item.verb);
+      row = { verb, match: "reason" in item ? explain(bundle, item, verb) : null };
+      rows.set(index, row);
+    }
+    return row;
   }
+
   return {
     status: tooLong ? "tooLong" : "ok",
-    count: found.length,
-    hiddenCount,
-    rowAt: (index) => at(index).row,
-    idAt: (index) => unpackId(bundle, at(index).verb),
+    count,
+    hiddenCount: listing.count - count,
+    rowAt,
+    idAt: (index) => unpackId(bundle, itemAt(index).verb),
   };
 }

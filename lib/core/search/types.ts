@@ -27,7 +27,7 @@ export interface Reading {
 interface Closeness {
   /** The query is only the beginning of what it matched. */
   unfinished: boolean;
-  /** It matched only after a letter was changed. */
+  /** It matched only after a letter was changed or a word was left out. */
   approximate: boolean;
 }
 

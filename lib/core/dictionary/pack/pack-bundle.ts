@@ -1,10 +1,18 @@
 /** Packs entries into the bundle. The build and tests run this folder; the app never imports it. */
 import { BINYANIM, ROOT_TYPES } from "../../conjugation/grammar";
 import { GERESH, withoutFinalShapes } from "../../hebrew/letter";
+import { formCost } from "../../search/form-cost";
+import { rootCost } from "../../search/hebrew/roots";
+import { rootKeys, soundKeys, spellingKeys } from "../../search/pack/form-keys";
+import { packKeyIndex } from "../../search/pack/pack-key-index";
+import { senseKeys } from "../../search/pack/sense-keys";
+import type { Morphology } from "../../search/pack/sense-keys";
+import { senseCost } from "../../search/russian/sense-cost";
 import type { Bundle, DetailsSection, PackedDetails, VerbsSection } from "../bundle";
 import { deduplicate, packNumbers, packStrings } from "../packed";
 import { wordsBySlot } from "../slots";
 import { packTemplates } from "../templates";
+import { DERIVED_TYPES } from "../types";
 import type { Entry, Verb } from "../types";
 import { findKin } from "./families";
 import { phonemeTemplates, spellingTemplates } from "./pack-words";
@@ -32,18 +40,16 @@ function packVerbs(verbs: readonly Verb[]): VerbsSection {
   };
 }
 
-function packDetails(entries: readonly Entry[]): DetailsSection {
-  const verbs = entries.map(({ verb }) => verb);
+function packDetails(verbs: readonly Verb[]): DetailsSection {
   const notes = deduplicate(verbs.map(({ note }) => note));
   const kin = findKin(verbs);
-  const records = entries.map(({ verb, derived }, number): PackedDetails => [
+  const records = verbs.map((verb, number): PackedDetails => [
     verb.senses.map(({ text, perfective, hint }) => [text, perfective, hint]),
     verb.prepositions,
     verb.style,
     verb.family,
     verb.pattern,
     notes.indexes[number] ?? 0,
-    derived.map(({ type, translation }) => [type, translation]),
     kin[number]?.relatives ?? [],
     kin[number]?.partner ?? null,
   ]);
@@ -57,14 +63,25 @@ function packDetails(entries: readonly Entry[]): DetailsSection {
   };
 }
 
+function derivedTranslations({ derived }: Entry): string[] {
+  return DERIVED_TYPES.map((type) => derived.find((word) => word.type === type)?.translation ?? "");
+}
+
 /** `entries` come commonest first, as `buildLexicon` gives them. */
-export function packBundle(entries: readonly Entry[], version: string): Bundle {
-  const verbs = entries.map((entry) => ({ verb: entry.verb, words: wordsBySlot(entry) }));
+export function packBundle(entries: readonly Entry[], formsOf: Morphology): Omit<Bundle, "about"> {
+  const verbs = entries.map(({ verb }) => verb);
+  const tables = entries.map((entry) => ({ verb: entry.verb, words: wordsBySlot(entry) }));
   return {
-    about: { version },
-    verbs: packVerbs(entries.map(({ verb }) => verb)),
-    details: packDetails(entries),
-    spellings: packTemplates(verbs.map(({ verb, words }) => spellingTemplates(verb, words))),
-    phonemes: packTemplates(verbs.map(({ words }) => phonemeTemplates(words))),
+    verbs: packVerbs(verbs),
+    details: packDetails(verbs),
+    spellings: packTemplates(tables.map(({ verb, words }) => spellingTemplates(verb, words))),
+    phonemes: packTemplates(tables.map(({ words }) => phonemeTemplates(words))),
+    derived: packStrings(entries.flatMap(derivedTranslations)),
+    hebrew: {
+      forms: packKeyIndex(spellingKeys(tables), formCost),
+      roots: packKeyIndex(rootKeys(tables), rootCost),
+    },
+    russian: packKeyIndex(senseKeys(entries, formsOf), senseCost, { sharedLists: true }),
+    sounds: packKeyIndex(soundKeys(tables), formCost),
   };
 }

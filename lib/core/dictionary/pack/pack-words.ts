@@ -1,3 +1,4 @@
+import { VARIANT_LABELS } from "../../conjugation/grammar";
 import { withoutFinalShapes } from "../../hebrew/letter";
 import type { SlotWord } from "../slots";
 import { blankOut } from "../templates";
@@ -11,7 +12,8 @@ function spellingTemplate({ segments, variantLabel }: SlotWord, fillers: string)
   const sizes = segments
     .flatMap(({ role, text, plain }) => [ROLES.indexOf(role), text.length, plain.length])
     .map((size) => size.toString(SIZE_RADIX));
-  return [joined("text"), joined("plain"), variantLabel ?? "", sizes.join("")].join("\t");
+  const label = variantLabel ? VARIANT_LABELS.indexOf(variantLabel) : "";
+  return [joined("text"), joined("plain"), label, sizes.join("")].join("\t");
 }
 
 /** The blanks are the root's letters, and the last one's final shape. */
