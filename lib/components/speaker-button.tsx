@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { i18n } from "@/lib/i18n/i18n";
 import { hasClip, playWord, type SpokenWord } from "@/lib/stores/audio";
+import { useAudioPack } from "@/lib/stores/audio-pack";
 import { useNetwork } from "@/lib/stores/network";
 import { TOUCH_TARGET } from "@/lib/theme/metrics";
 import { Icon } from "./icons";
@@ -18,7 +19,9 @@ export interface Speaker {
 
 /** For a control of your own, such as a whole cell, with a `SpeakerIcon` inside it. */
 export function useSpeaker(word: SpokenWord): Speaker {
-  const dimmed = useNetwork(({ online }) => !online && !hasClip(word.audioKey));
+  const online = useNetwork((network) => network.online);
+  // Read through the pack's store, so that it is asked again when the pack comes or goes.
+  const dimmed = useAudioPack(() => !online && !hasClip(word.audioKey));
   return {
     play: () => void playWord(word),
     dimmed,

@@ -4,6 +4,7 @@ import { playClip } from "@/lib/device/audio/player";
 import { findHebrewVoice, speak } from "@/lib/device/audio/voice";
 import { logError } from "@/lib/device/log";
 import { i18n } from "@/lib/i18n/i18n";
+import { isDownloaded, readDownloadedClip } from "./audio-pack";
 import { useNetwork } from "./network";
 import { showToast } from "./toast";
 
@@ -11,13 +12,23 @@ export type SpokenWord = Pick<WrittenWord, "audioKey" | "text">;
 
 /** Whether a clip for this `audioKey` is on the device. Takes microseconds. */
 export function hasClip(audioKey: string): boolean {
-  return hasBundledClip(audioKey);
+  return isDownloaded(audioKey) || hasBundledClip(audioKey);
 }
 
 let playing: AbortController | undefined;
 
 export function stopAudio(): void {
   playing?.abort();
+}
+
+async function readClip(audioKey: string): Promise<Uint8Array<ArrayBuffer> | null> {
+  try {
+    return (await readDownloadedClip(audioKey)) ?? (await readBundledClip(audioKey));
+  } catch (error) {
+    // A browser fetches even the bundled clips, so for it this is a clip that is missing offline.
+    if (!useNetwork.getState().online) return null;
+    throw error;
+  }
 }
 
 async function speakWithoutClip({ text }: SpokenWord, signal: AbortSignal): Promise<void> {
@@ -34,7 +45,7 @@ export async function playWord(word: SpokenWord): Promise<void> {
   stopAudio();
   const { signal } = (playing = new AbortController());
   try {
-    const clip = await readBundledClip(word.audioKey);
+    const clip = await readClip(word.audioKey);
     if (signal.aborted) return;
     await (clip ? playClip(clip, signal) : speakWithoutClip(word, signal));
   } catch (error) {

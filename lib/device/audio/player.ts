@@ -1,23 +1,53 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
-import { createClipSource } from "./clip-files";
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from "expo-audio";
+import { Platform } from "react-native";
+import { createClipSource, type ClipSource } from "./clip-files";
 
-/** Resolves when the clip has played to its end or `signal` has stopped it, and rejects if it fails. */
+const WEB_LOAD_MS = 1000;
+
+let modeIsSet = false;
+
+/** A word is heard with the ringer off, and does not stop the learner's music. */
+export async function prepareSound(): Promise<void> {
+  if (modeIsSet) return;
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
+  modeIsSet = true;
+}
+
+function dispose(player: AudioPlayer, source: ClipSource): void {
+  player.pause();
+  // Android keeps a player in its registry until `remove`, and its decoder until `release`.
+  player.remove();
+  player.release();
+  source.dispose();
+}
+
+function stop(player: AudioPlayer, source: ClipSource): void {
+  if (Platform.OS !== "web" || player.isLoaded) return dispose(player, source);
+  // Pausing a clip that is still loading rejects a promise that expo-audio leaves unhandled.
+  player.muted = true;
+  setTimeout(() => dispose(player, source), WEB_LOAD_MS);
+}
+
+/**
+ * Resolves when the clip has finished or been stopped, and rejects if it fails. `signal` stops it
+ * and frees the player, so it has to fire before the next clip starts.
+ */
 export async function playClip(bytes: Uint8Array<ArrayBuffer>, signal: AbortSignal): Promise<void> {
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
+  await prepareSound();
   if (signal.aborted) return;
   const source = createClipSource(bytes);
-  const player = createAudioPlayer({ uri: source.uri });
-  try {
-    await new Promise<void>((resolve, reject) => {
-      player.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
-        if (error) reject(new Error(error));
-        else if (didJustFinish) resolve();
-      });
-      signal.addEventListener("abort", () => resolve());
-      player.play();
+  // Otherwise iOS closes the session just after a clip ends, which cuts off the next one.
+  const player = createAudioPlayer({ uri: source.uri }, { keepAudioSessionActive: true });
+  await new Promise<void>((resolve, reject) => {
+    const events = player.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
+      if (error) reject(new Error(error));
+      else if (didJustFinish) resolve();
     });
-  } finally {
-    player.release();
-    source.dispose();
-  }
+    signal.addEventListener("abort", () => {
+      resolve();
+      events.remove();
+      stop(player, source);
+    });
+    player.play();
+  });
 }

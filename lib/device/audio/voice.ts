@@ -1,5 +1,6 @@
 import * as Speech from "expo-speech";
 import { Platform } from "react-native";
+import { prepareSound } from "./player";
 
 /** A browser with no voices never answers. */
 const VOICES_TIMEOUT_MS = 2000;
@@ -21,8 +22,10 @@ export async function findHebrewVoice(): Promise<string | null> {
 }
 
 /** Resolves when the text has been said or `signal` has stopped it, and rejects if it fails. */
-export function speak(text: string, voice: string, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve, reject) => {
+export async function speak(text: string, voice: string, signal: AbortSignal): Promise<void> {
+  await prepareSound();
+  if (signal.aborted) return;
+  await new Promise<void>((resolve, reject) => {
     signal.addEventListener("abort", () => void Speech.stop().then(resolve, reject));
     // Given `he-IL`, Android falls back to the phone's own language.
     Speech.speak(text, {

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { AppState } from "react-native";
 import { ErrorBoundary } from "@/lib/components/error-boundary";
 import { loadFonts } from "@/lib/components/fonts";
+import { watchAudioPack } from "@/lib/stores/audio-pack";
 import { loadUserData } from "@/lib/stores/load-user-data";
 import { watchNetwork } from "@/lib/stores/network";
 import { useTheme } from "@/lib/stores/settings";
@@ -21,6 +22,7 @@ function App(): ReactElement {
   useReminders();
 
   useEffect(() => watchNetwork(), []);
+  useEffect(() => watchAudioPack(), []);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", () => void userStorage.flush());
