@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { HebrewKeyboard } from "@/lib/components/hebrew-keyboard";
 import { IconButton } from "@/lib/components/icon-button";
+import { SearchField } from "@/lib/components/search-field";
 import { useTheme } from "@/lib/stores/settings";
 import { SPACE } from "@/lib/theme/metrics";
 import { FilterChips } from "./filter-chips";
-import { SearchField } from "./search-field";
 import type { Search } from "./use-search";
 
 /** All that sits below the list, within a thumb's reach. */

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
-import { IconButton } from "@/lib/components/icon-button";
-import { Icon } from "@/lib/components/icons";
+import { IconButton } from "./icon-button";
+import { Icon } from "./icons";
 import { useTheme } from "@/lib/stores/settings";
 import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 
@@ -57,6 +57,7 @@ export function SearchField({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.5}
         spellCheck={false}
         keyboardAppearance={theme.dark ? "dark" : "light"}
         cursorColor={theme.colors.accent}
