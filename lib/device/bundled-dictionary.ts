@@ -15,5 +15,6 @@ export const dictionary = createDictionary(
     hebrew: () => require("@/assets/generated/dictionary/hebrew.json") as Bundle["hebrew"],
     russian: () => require("@/assets/generated/dictionary/russian.json") as Bundle["russian"],
     sounds: () => require("@/assets/generated/dictionary/sounds.json") as Bundle["sounds"],
+    lessons: () => require("@/assets/generated/dictionary/lessons.json") as Bundle["lessons"],
   }),
 );

@@ -10,10 +10,12 @@ const STAMP_FILE = path.join(DATA_FOLDER, "inputs.txt");
 
 const INPUT_FILES = ["data/frequency-order.txt", "node_modules/az/package.json"];
 const INPUT_FOLDERS = [
+  "data/lessons",
   "data/lexicon",
   "lib/core/conjugation",
   "lib/core/dictionary",
   "lib/core/hebrew",
+  "lib/core/lessons",
   "lib/core/lexicon",
   "lib/core/search",
   "scripts/data",
@@ -23,7 +25,7 @@ const INPUT_FOLDERS = [
 function digestInputs(): string {
   const inFolders = INPUT_FOLDERS.flatMap((folder) =>
     readdirSync(path.join(ROOT, folder), { recursive: true, encoding: "utf8" })
-      .filter((name) => /(?<!\.test)\.(ts|txt)$/.test(name))
+      .filter((name) => /(?<!\.test)\.(ts|txt|yaml)$/.test(name))
       .map((name) => path.join(folder, name)),
   );
   return digestFiles([...INPUT_FILES, ...inFolders.sort()]);

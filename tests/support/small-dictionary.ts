@@ -10,5 +10,5 @@ import { buildLexicon } from "@/lib/core/lexicon/lexicon";
 export function smallDictionary(lines: readonly string[]): Dictionary {
   const entries = buildLexicon([{ name: "test", text: lines.join("\n") }], []);
   const sections = packBundle(entries, () => ({ inflected: [], kindred: [] }));
-  return createDictionary({ ...sections, about: { version: "test" } });
+  return createDictionary({ ...sections, lessons: [], about: { version: "test" } });
 }

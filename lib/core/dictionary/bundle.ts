@@ -1,4 +1,5 @@
 /** The dictionary as it ships. Everywhere in it a verb is a number: its frequency rank less one. */
+import type { Lesson } from "../lessons/types";
 import type { KeyIndex } from "../search/keys/key-index";
 import type { Numbers, Strings } from "./packed";
 import type { Templates } from "./templates";
@@ -48,6 +49,7 @@ export interface Bundle {
   hebrew: { forms: KeyIndex; roots: KeyIndex };
   russian: KeyIndex;
   sounds: KeyIndex;
+  lessons: Lesson[];
 }
 
 /** Gives each section when it is first needed. */

@@ -1,5 +1,6 @@
 import { BINYANIM } from "../conjugation/grammar";
 import type { Binyan, RootType } from "../conjugation/grammar";
+import type { Lesson } from "../lessons/types";
 import { search } from "../search/search";
 import type { SearchOptions, SearchResult } from "../search/types";
 import type { Bundle } from "./bundle";
@@ -28,6 +29,8 @@ export interface Dictionary {
   getForms: (id: string) => VerbForm[];
   /** Empty for an unknown id. */
   getRelated: (id: string) => Related;
+  /** Those on the binyanim, then those on kinds of root. */
+  getLessons: () => readonly Lesson[];
   /** Commonest first. Unpacks no verb. */
   listVerbIds: (criteria?: VerbCriteria) => string[];
 }
@@ -57,6 +60,7 @@ export function createDictionary(bundle: Bundle): Dictionary {
     getForms: (id) => read(id, unpack.unpackForms) ?? [],
     getRelated: (id) =>
       read(id, unpack.unpackRelated) ?? { verbs: [], partnerId: null, derived: [] },
+    getLessons: () => bundle.lessons,
     listVerbIds: (criteria = {}) => listVerbIds(bundle, criteria),
   };
 }

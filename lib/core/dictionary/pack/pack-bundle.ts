@@ -68,7 +68,10 @@ function derivedTranslations({ derived }: Entry): string[] {
 }
 
 /** `entries` come commonest first, as `buildLexicon` gives them. */
-export function packBundle(entries: readonly Entry[], formsOf: Morphology): Omit<Bundle, "about"> {
+export function packBundle(
+  entries: readonly Entry[],
+  formsOf: Morphology,
+): Omit<Bundle, "about" | "lessons"> {
   const verbs = entries.map(({ verb }) => verb);
   const tables = entries.map((entry) => ({ verb: entry.verb, words: wordsBySlot(entry) }));
   return {
