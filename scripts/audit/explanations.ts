@@ -55,8 +55,8 @@ const CLASSES: [reason: string, fits: (difference: Comparison) => boolean][] = [
     ({ theirs, slot }) => slot.endsWith("fp") && theirs.includes("א\u05B0"),
   ],
   [
-    "The cell's second form is the ־נָה one, so it has no room for the verb's other standard future.",
-    ({ verb, slot }) => slot.endsWith("fp") && verb.pattern.includes("o-future"),
+    "The cell's second form is the ־נָה one, so it has no room for the verb's other standard pointing.",
+    ({ verb, slot }) => slot.endsWith("fp") && /o-future|pual short/.test(verb.pattern),
   ],
   [
     "A stative verb: the reference gives it an ordinary past or present, which is allowed but less usual.",
@@ -67,9 +67,10 @@ const CLASSES: [reason: string, fits: (difference: Comparison) => boolean][] = [
     ({ source, verb }) => source === "Tomer" && verb.pattern.includes("pual polel"),
   ],
   [
-    "Before ־נָה a last ח or ע turns the stem's vowel to patah.",
+    "A last ח or ע turns the stem's vowel to patah before ־נָה and the feminine ת.",
     ({ verb, slot }) =>
-      /^(future|imperative).*fp$/.test(slot) && /[חע]/.test(verb.root[verb.root.length - 1] ?? ""),
+      /^(future|imperative).*fp$|^present.fs/.test(slot) &&
+      /[חע]/.test(verb.root[verb.root.length - 1] ?? ""),
   ],
   [
     "A hataf before a sheva becomes a full vowel: הֶעֶלְתָה.",

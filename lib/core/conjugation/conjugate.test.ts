@@ -92,7 +92,7 @@ test("the steps name the rules that changed the word", () => {
 
 test("a verb's peculiarity names its weak letter", () => {
   expect(describePeculiarity(parsePattern("נפל paal drop"))).toBe(
-    "Первая буква корня נ выпадает в будущем времени.",
+    "Первая буква корня נ выпадает в будущем времени и инфинитиве.",
   );
 });
 

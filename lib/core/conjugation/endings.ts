@@ -63,7 +63,7 @@ export function personalPrefix(subject: string): string {
 /** כּוֹתֶבֶת, but מַזְמִינָה, קָמָה, יְשֵׁנָה and קוֹנָה. */
 function presentFeminine(pattern: Pattern): Ending {
   const { binyan, classes } = pattern;
-  if (binyan === "hufal") return SEGOLATE;
+  if (binyan === "hufal") return classes.has("a-feminine") ? FEMININE : SEGOLATE;
   if (hasWeakLast(pattern)) return binyan === "nifal" ? SEGOLATE : FEMININE;
   if (classes.has("doubling")) return SEGOLATE;
   const shortStem = /^(hollow|contracted)/.test(stemKind(pattern, "present"));

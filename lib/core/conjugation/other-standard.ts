@@ -1,6 +1,6 @@
 /** Kinds of verb that standard Hebrew conjugates in two ways. */
 import { isGuttural, needsPatah } from "../hebrew/letter";
-import { isHollow } from "./pattern";
+import { hasWeakLast, isHollow } from "./pattern";
 import type { ClassWord, Pattern } from "./pattern";
 import { takesHataf } from "./rules/gutturals";
 
@@ -12,6 +12,16 @@ export function otherStandard(pattern: Pattern): Pattern | null {
     classes: new Set([...[...classes].filter((word) => !removed.includes(word)), ...added]),
   });
 
+  const toggled = (word: ClassWord): Pattern =>
+    classes.has(word) ? alternative([word], []) : alternative([], [word]);
+
+  // מֻפְנָה beside מֻפְנֵית.
+  if (binyan === "hufal" && hasWeakLast(pattern)) return toggled("a-feminine");
+  // מְיֻעָד beside מְיֹעָד.
+  if (binyan === "pual" && root.length === 3 && /^[אהע]$/.test(root[1]?.char ?? ""))
+    return toggled("short");
+  // טִאְטֵא beside טִאטֵא.
+  if (classes.has("silent-alef")) return toggled("silent-alef");
   // הָעֳבַר beside הֻעֲבַר.
   if (binyan === "hufal" && root.slice(0, 1).some(isGuttural)) return alternative([], ["o-prefix"]);
   // הַבְטֵחַ beside הַבְטַח.

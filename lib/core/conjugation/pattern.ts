@@ -32,6 +32,8 @@ const CLASS_WORDS = {
   polel: HEAVY,
   cluster: HEAVY,
   short: HEAVY,
+  "silent-alef": HEAVY,
+  "a-feminine": ["hufal"],
   merge: ["hitpael"],
   irregular: BINYANIM,
   "no-past": BINYANIM,

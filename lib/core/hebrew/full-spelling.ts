@@ -8,7 +8,7 @@ function vowelLetter(letter: Letter, at: number, letters: readonly Letter[]): st
   if (!next) return "";
   switch (letter.vowel) {
     case "qubuts":
-      return next.silent ? "" : "ו";
+      return next.silent && next.char === "ו" ? "" : "ו";
     case "qamatsQatan":
       // The second o of הָעָבְרָה only echoes the first.
       return previous?.vowel === "qamatsQatan" ? "" : "ו";

@@ -22,7 +22,14 @@ const VOWELS: Record<Vowel, string> = {
 
 function consonantAt(letters: readonly Letter[], at: number): string {
   const letter = letters[at];
-  if (!letter || letter.silent) return "";
+  if (!letter) return "";
+  if (letter.silent) {
+    // The root's י of הֵיטִיב is heard, unlike that of נִבְנֵיתִי.
+    const previous = letters[at - 1];
+    return letter.char === "י" && previous?.role === "prefix" && previous.vowel === "tsere"
+      ? "y"
+      : "";
+  }
   const hard = hasDagesh(letter, letters[at - 1]) ? HARD_CONSONANTS[letter.char] : undefined;
   return hard ?? CONSONANTS[letter.char] ?? "";
 }

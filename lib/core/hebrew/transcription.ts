@@ -14,7 +14,7 @@ function isConsonant(phoneme: string): boolean {
 function transcribePhoneme(previous: string, phoneme: string, next: string): string {
   if (phoneme === "?") return isConsonant(previous) ? "ъ" : "";
   if (phoneme === "y" && next in AFTER_YOD)
-    return isConsonant(previous) && previous !== "l" ? "ь" : "";
+    return isConsonant(previous) && !"lh".includes(previous) ? "ь" : "";
   if (previous === "y" && phoneme in AFTER_YOD) return AFTER_YOD[phoneme] ?? "";
   if (phoneme === "e" && (previous === "?" || !isConsonant(previous))) return "э";
   if (phoneme === "l" && (next === "" || isConsonant(next))) return "ль";

@@ -75,11 +75,13 @@ export function firstGuttural(draft: Draft): void {
   first.fullYod = false;
 }
 
-/** A guttural inside a long root, where the lexicon asks for it: הִשְׁתַּחֲוָה, הִשְׁתַּחַוְתָה. */
+/** A guttural inside a long root, where the lexicon asks for it: הִשְׁתַּחֲוָה, הִשְׁתַּחַוְתָה, טִאטֵא. */
 export function middleGuttural(draft: Draft): void {
   const middle = draft.before(draft.theme);
-  if (draft.stemKind !== "long-stem" || !draft.has("hataf") || !middle) return;
-  middle.vowel = draft.theme.vowel === "mobileSheva" ? "patah" : "hatafPatah";
+  if (draft.stemKind !== "long-stem" || !middle) return;
+  if (draft.has("silent-alef")) Object.assign(middle, { vowel: null, silent: true });
+  if (draft.has("hataf"))
+    middle.vowel = draft.theme.vowel === "mobileSheva" ? "patah" : "hatafPatah";
 }
 
 /** שׁוֹאֲלִים, עֲמֹד, אֱכֹל, אֲדַבֵּר. */
