@@ -61,11 +61,12 @@ export function Dialog({
           <Text role="heading" variant="title" style={styles.text}>
             {title}
           </Text>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          {/* A long message has no control by which a keyboard could scroll it. */}
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={children ? undefined : 0}>
             {message !== undefined && <MixedText style={styles.text}>{message}</MixedText>}
             {children}
           </ScrollView>
-          <View style={styles.actions}>
+          <View style={[styles.actions, actions.length > 2 && styles.stacked]}>
             {actions.map((action) => (
               <Button key={action.title} variant="text" {...action} />
             ))}
@@ -128,4 +129,5 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     padding: SPACE.sm,
   },
+  stacked: { flexDirection: "column-reverse", flexWrap: "nowrap", alignItems: "flex-end" },
 });

@@ -28,7 +28,7 @@ export function CreditsList(): ReactElement {
             <SettingRow
               key={name}
               label={name}
-              hint={`${t(`uses.${use}`)}\n${authors} · ${licence}\n${address}`}
+              hint={`${t(`uses.${use}`)}\n${authors}\n${licence}\n${address}`}
             />
           ))}
         </Section>

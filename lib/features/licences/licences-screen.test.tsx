@@ -16,7 +16,7 @@ test("Settings opens the licences, which are not loaded before", async () => {
   for (const name of ["Noto Sans Hebrew", "Material Design Icons", "eSpeak NG", "OpenCorpora"]) {
     expect(screen.getByText(name)).toBeOnTheScreen();
   }
-  expect(screen.getByText(/Omer Goldman · CC BY-SA 3\.0/)).toBeOnTheScreen();
+  expect(screen.getByText(/Omer Goldman\sCC BY-SA 3\.0/)).toBeOnTheScreen();
 });
 
 test("a library's row shows the text of its licence", async () => {

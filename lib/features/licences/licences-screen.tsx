@@ -28,7 +28,7 @@ export function LicencesScreen(): ReactElement {
 
   function describe(library: Library): string {
     const text = library.texts.map((index) => texts[index]).join("\n\n") || t("noText");
-    return unwrap([library.licence, library.repository, text].join("\n\n"));
+    return unwrap(`${library.repository ?? ""}\n\n${text}`);
   }
 
   return (
