@@ -13,7 +13,7 @@ interface HebrewWordProps extends Omit<HebrewTextProps, "children" | "singleLine
   highlight?: boolean;
 }
 
-const ROLE_TONES: Record<Role, Tone | null> = {
+export const ROLE_TONES: Record<Role, Tone | null> = {
   prefix: "prefix",
   infix: "prefix",
   stem: null,

@@ -2,7 +2,7 @@
 import { hasForm, headwordSlot } from "../conjugation/conjugate";
 import type { RuleName } from "../conjugation/derive";
 import { CELL_FEATURES, CELLS } from "../conjugation/grammar";
-import type { Tense } from "../conjugation/grammar";
+import type { Cell, Tense } from "../conjugation/grammar";
 import { parsePattern } from "../conjugation/pattern";
 import type { Slot } from "../conjugation/pattern";
 import { buildSteps } from "../conjugation/steps";
@@ -60,4 +60,21 @@ export function openingSlot({ id, example }: Lesson, verb: Pick<Verb, "pattern">
     ),
   );
   return telling ?? candidates[0] ?? headwordSlot(pattern);
+}
+
+/** The same person in another tense, or the nearest that the tense has. */
+export function withTense(slot: Slot, tense: Tense | "infinitive"): Slot {
+  if (tense === "infinitive") return tense;
+  const from = CELL_FEATURES[slot === "infinitive" ? "past.3ms" : slot];
+  const likeness = (cell: Cell): number => {
+    const { number, person, gender } = CELL_FEATURES[cell];
+    return (
+      4 * Number(number === from.number) +
+      2 * Number(person === from.person) +
+      Number(gender === from.gender)
+    );
+  };
+  return CELLS.filter((cell) => tenseOf(cell) === tense).reduce((best, cell) =>
+    likeness(cell) > likeness(best) ? cell : best,
+  );
 }
