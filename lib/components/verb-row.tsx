@@ -24,6 +24,8 @@ export function verbRowHeight(fontScale: number): number {
 interface VerbRowProps extends Omit<PressableProps, "children"> {
   verb: VerbSummary;
   showVowels: boolean;
+  /** A remark after the binyan. */
+  tag?: string;
   /** Goes under the verb, across the row. */
   children?: ReactNode;
 }
@@ -32,6 +34,7 @@ interface VerbRowProps extends Omit<PressableProps, "children"> {
 export function VerbRow({
   verb,
   showVowels,
+  tag,
   children,
   style,
   ...rest
@@ -48,13 +51,18 @@ export function VerbRow({
           <RootText root={verb.root} size={15} style={styles.root} />
         </View>
         <View style={!cramped && styles.russian}>
-          <Text numberOfLines={2} style={styles.gloss}>
+          <Text numberOfLines={cramped ? 4 : 2} style={styles.gloss}>
             {isolateHebrew(verb.translations.join(", "))}
           </Text>
           <View style={styles.binyan}>
             <Text variant="caption" tone="muted">
               {t(`binyan.${verb.binyan}`)}
             </Text>
+            {tag !== undefined && (
+              <Text variant="caption" tone="suffix">
+                {tag}
+              </Text>
+            )}
             {studied && <Icon name="listed" size={16} tone="accent" />}
           </View>
         </View>
@@ -70,6 +78,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row-reverse", alignItems: "center", gap: 12 },
   russian: { flex: 1 },
   gloss: { lineHeight: 20 },
-  binyan: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  binyan: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
   root: { lineHeight: 20 },
 });

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { MixedText } from "@/lib/components/mixed-text";
-import { Text } from "@/lib/components/text";
 import { VerbRow } from "@/lib/components/verb-row";
 import { cardParams } from "@/lib/core/dictionary/card-target";
 import type { SearchRow } from "@/lib/core/search/types";
@@ -32,14 +31,10 @@ export const ResultRow = memo(function ResultRow({ row, height }: ResultRowProps
       testID="result"
       verb={row.verb}
       showVowels={showVowels}
+      tag={row.match?.approximate ? t("match.approximate") : undefined}
       onPress={() => openCard(row)}
       style={[styles.row, theme.border.divider, { height }]}
     >
-      {row.match?.approximate && (
-        <Text variant="caption" tone="suffix">
-          {t("match.approximate")}
-        </Text>
-      )}
       {explainMatch({ t, grammar }, row).map((line, index) => (
         <MixedText key={index} variant="caption" tone="accent">
           {line}

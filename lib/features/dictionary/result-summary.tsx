@@ -15,7 +15,13 @@ export function ResultSummary({ search }: { search: Search }): ReactElement {
   else if (hiddenCount > 0) parts.push(t("filters.more", { count: hiddenCount }));
   return (
     <View style={styles.summary}>
-      <Text aria-live="polite" variant="caption" tone="muted" style={styles.text}>
+      <Text
+        aria-live="polite"
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={1.5}
+        style={styles.text}
+      >
         {parts.join(" · ")}
       </Text>
       {hiddenCount > 0 && (

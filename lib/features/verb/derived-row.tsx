@@ -65,8 +65,8 @@ export function DerivedRow({ derived, marked, ref }: DerivedRowProps): ReactElem
   const [open, setOpen] = useState(marked);
   return (
     <View ref={ref} testID={derived.type} collapsable={false}>
-      {marked && <MarkedFrame />}
       <Pressable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
+        {marked && <MarkedFrame />}
         <View style={[styles.words, !cramped && styles.sideBySide]}>
           <HebrewWord word={derived} showVowels={showVowels} />
           <View style={!cramped && styles.words}>

@@ -27,8 +27,11 @@ function Toggle({ label, on, onChange, glyph }: ToggleProps): ReactElement {
       onPress={() => onChange(!on)}
       style={styles.target}
     >
-      <View aria-hidden style={[styles.cap, theme.fill[on ? "accent" : "surface"]]}>
-        {glyph(on ? "onAccent" : "muted")}
+      <View
+        aria-hidden
+        style={[styles.cap, on && theme.fill.marked, theme.border[on ? "accent" : "divider"]]}
+      >
+        {glyph(on ? "accent" : "muted")}
       </View>
     </Pressable>
   );
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
   cap: {
     width: 40,
     height: 38,
+    borderWidth: 1.5,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS,

@@ -5,11 +5,10 @@ import { HebrewText } from "@/lib/components/hebrew-text";
 import { Text } from "@/lib/components/text";
 import type { Cell } from "@/lib/core/conjugation/grammar";
 import { cellLabel, hebrewPronoun, pronounLabel } from "@/lib/i18n/grammar-labels";
-import { useTheme } from "@/lib/stores/settings";
 import { SPACE } from "@/lib/theme/metrics";
 import { MarkedFrame } from "./marked-frame";
 import { ShowVowelsContext } from "./show-vowels";
-import { CELL_PADDING, shownVariant, type TableEntry } from "./table-layout";
+import { otherSpelling, shownVariant, type TableEntry } from "./table-layout";
 import { WordCell } from "./word-cell";
 
 /** A present form serves all three persons. */
@@ -20,7 +19,7 @@ const PERSONS_OF_PRESENT: Partial<Record<Cell, Cell[]>> = {
   "present.fp": ["future.1p", "future.2fp", "future.3fp"],
 };
 
-const VARIANT_SCALE = 0.85;
+const VARIANT_SIZE = 21;
 
 interface FormCellProps {
   entry: TableEntry;
@@ -33,12 +32,11 @@ interface FormCellProps {
 export function FormCell({ entry, fontSize, marked, ref }: FormCellProps): ReactElement {
   const { t } = useTranslation("verb");
   const { t: grammar } = useTranslation("grammar");
-  const theme = useTheme();
   const showVowels = use(ShowVowelsContext);
   const { cell, main } = entry;
   const name = cellLabel(grammar, cell);
   const variant = shownVariant(entry, showVowels);
-  const variantName = grammar(`variant.${variant?.variantLabel ?? "alternative"}`);
+  const variantLabel = variant?.variantLabel ?? "alternative";
   const persons = PERSONS_OF_PRESENT[cell];
   return (
     <View ref={ref} testID={cell} collapsable={false} style={styles.cell}>
@@ -47,7 +45,7 @@ export function FormCell({ entry, fontSize, marked, ref }: FormCellProps): React
         word={main}
         fontSize={fontSize}
         description={marked ? `${name}, ${t("found")}` : name}
-        style={!variant && styles.alone}
+        style={[!variant && styles.alone, cell === "past.3p" && styles.shared]}
       >
         <View style={!persons && styles.pronouns}>
           <Text variant="caption">{pronounLabel(grammar, cell)}</Text>
@@ -57,18 +55,14 @@ export function FormCell({ entry, fontSize, marked, ref }: FormCellProps): React
         </View>
       </WordCell>
       {variant && (
-        <>
-          <View style={[styles.rule, theme.fill.divider]} />
-          <WordCell
-            word={variant}
-            fontSize={Math.round(fontSize * VARIANT_SCALE)}
-            description={`${name}, ${variantName}`}
-          >
-            <Text variant="caption" tone="muted" style={styles.variantName}>
-              {variantName}
-            </Text>
-          </WordCell>
-        </>
+        <WordCell
+          word={variant}
+          fontSize={Math.min(fontSize, VARIANT_SIZE)}
+          description={`${name}, ${grammar(`variant.${variantLabel}`)}`}
+          tag={t(`variant.${variantLabel}`)}
+          spellingAbove={otherSpelling(main, showVowels)}
+          style={styles.variant}
+        />
       )}
     </View>
   );
@@ -79,6 +73,6 @@ const styles = StyleSheet.create({
   alone: { flexGrow: 1 },
   pronouns: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.xs },
   hebrewPronoun: { flexGrow: 1 },
-  rule: { height: StyleSheet.hairlineWidth, marginHorizontal: CELL_PADDING },
-  variantName: { fontSize: 13, fontStyle: "italic" },
+  shared: { justifyContent: "center" },
+  variant: { paddingTop: 0 },
 });

@@ -36,7 +36,7 @@ export const FormsTab = memo(function FormsTab({
   return (
     <>
       <View style={styles.note}>
-        <MixedText variant="caption">{verb.note}</MixedText>
+        <MixedText style={styles.sentence}>{verb.note}</MixedText>
         <ColourKey />
       </View>
       {tables.slice(0, complete ? undefined : 1).map((table) => (
@@ -54,5 +54,6 @@ export const FormsTab = memo(function FormsTab({
 });
 
 const styles = StyleSheet.create({
+  sentence: { fontSize: 15, lineHeight: 22 },
   note: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs },
 });

@@ -33,12 +33,18 @@ export function ColourKey(): ReactElement {
 
 export function Legend({ hasInfix }: { hasInfix: boolean }): ReactElement {
   const { t } = useTranslation("verb");
-  const notes = [...(hasInfix ? ["infix" as const] : []), "spelling", "stress", "voice"] as const;
+  const notes = [
+    ...(hasInfix ? ["infix" as const] : []),
+    "spelling",
+    "variants",
+    "stress",
+    "voice",
+  ] as const;
   return (
     <Section title={t("legend.title")}>
       <View style={styles.notes}>
         {notes.map((note) => (
-          <MixedText key={note} variant="caption">
+          <MixedText key={note} variant="caption" style={styles.note}>
             {t(`legend.${note}`)}
           </MixedText>
         ))}
@@ -51,5 +57,6 @@ const styles = StyleSheet.create({
   key: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
   part: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   swatch: { width: 8, height: 8, borderRadius: 4 },
+  note: { lineHeight: 22 },
   notes: { gap: 12, padding: SPACE.md },
 });

@@ -12,8 +12,10 @@ import { DerivedRow } from "./derived-row";
 import { ShowVowelsContext } from "./show-vowels";
 import type { Anchor } from "./use-card-scroll";
 
-/** Of an active verb and its passive, the passive is in one of these. */
-const PASSIVE_BINYANIM: readonly Verb["binyan"][] = ["nifal", "pual", "hufal"];
+/** Which half of a pair of an active verb and its passive this one is. */
+function voiceOf({ binyan }: Verb): "active" | "passive" {
+  return ["nifal", "pual", "hufal"].includes(binyan) ? "passive" : "active";
+}
 
 interface RelatedTabProps {
   verb: Verb;
@@ -49,15 +51,8 @@ export const RelatedTab = memo(function RelatedTab({
             verb={relative}
             showVowels={showVowels}
             onPress={() => router.push({ pathname: "/verb/[id]", params: { id: relative.id } })}
-          >
-            {relative.id === partnerId && (
-              <Text variant="caption" tone="accent" style={styles.partner}>
-                {t(
-                  PASSIVE_BINYANIM.includes(relative.binyan) ? "related.passive" : "related.active",
-                )}
-              </Text>
-            )}
-          </VerbRow>
+            tag={relative.id === partnerId ? t(`related.${voiceOf(relative)}`) : undefined}
+          />
         ))}
       </Section>
       <Section title={t("related.derived")}>
@@ -77,5 +72,4 @@ export const RelatedTab = memo(function RelatedTab({
 
 const styles = StyleSheet.create({
   nothing: { padding: SPACE.md },
-  partner: { paddingBottom: SPACE.xs },
 });

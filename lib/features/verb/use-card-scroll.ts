@@ -13,6 +13,8 @@ const HEADWORD_BOTTOM = 72;
 const READING_LINE = 0.4;
 /** Where the marked cell comes to rest. It is above the reading line, so its tense is current. */
 const MARKED_LINE = 0.3;
+/** A marked cell with this much of it in view needs no scrolling, and the header stays. */
+const CELL_HEIGHT = 150;
 
 interface CardScroll {
   scrollView: RefObject<ScrollView | null>;
@@ -50,7 +52,8 @@ export function useCardScroll(): CardScroll {
     if (revealed.current) return;
     revealed.current = true;
     measure("marked", (top) => {
-      scrollView.current?.scrollTo({ y: Math.max(0, top - view * MARKED_LINE), animated: false });
+      if (top + CELL_HEIGHT <= view) return;
+      scrollView.current?.scrollTo({ y: top - view * MARKED_LINE, animated: false });
     });
   }
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/lib/components/icons";
 import { Pressable } from "@/lib/components/pressable";
 import { Text } from "@/lib/components/text";
+import { useTextRoom } from "@/lib/components/text-room";
 import type { Verb } from "@/lib/core/dictionary/types";
 import { lessonIdFor } from "@/lib/core/lessons/lesson-id";
 import {
@@ -36,6 +37,7 @@ function Action({ icon, title, ...rest }: ActionProps): ReactElement {
 
 export function VerbActions({ verb }: { verb: Verb }): ReactElement {
   const { t } = useTranslation(["verb", "common"]);
+  const { cramped } = useTextRoom();
   const studied = useIsStudied(verb.id);
 
   function add(): void {
@@ -55,7 +57,7 @@ export function VerbActions({ verb }: { verb: Verb }): ReactElement {
   }
 
   return (
-    <View style={styles.actions}>
+    <View style={!cramped && styles.sideBySide}>
       <Action
         icon={studied ? "listed" : "listAdd"}
         title={t(studied ? "list.remove" : "list.add")}
@@ -67,10 +69,10 @@ export function VerbActions({ verb }: { verb: Verb }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap" },
+  sideBySide: { flexDirection: "row" },
   action: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: 6,

@@ -5,8 +5,12 @@ import { HebrewText } from "@/lib/components/hebrew-text";
 import { MixedText } from "@/lib/components/mixed-text";
 import { RootText } from "@/lib/components/root-text";
 import { Text } from "@/lib/components/text";
+import type { RootType } from "@/lib/core/conjugation/grammar";
 import type { Verb } from "@/lib/core/dictionary/types";
 import { SPACE } from "@/lib/theme/metrics";
+
+/** Kinds of root that are named after a letter, though ללכת and לקחת only follow their rules. */
+const FIRST_LETTERS: Partial<Record<RootType, string>> = { "pe-yod": "י", "pe-nun": "נ" };
 
 function Fact({ name, children }: { name: string; children: ReactNode }): ReactElement {
   return (
@@ -23,6 +27,13 @@ function Fact({ name, children }: { name: string; children: ReactNode }): ReactE
 export function VerbFacts({ verb }: { verb: Verb }): ReactElement {
   const { t } = useTranslation("verb");
   const { t: grammar } = useTranslation("grammar");
+
+  function nameOf(type: RootType): string {
+    const letter = FIRST_LETTERS[type];
+    if (letter && letter !== verb.root[0]) return t("likeFirstLetter", { letter });
+    return grammar(`rootType.${type}`);
+  }
+
   return (
     <View style={styles.facts}>
       <View style={styles.row}>
@@ -41,7 +52,7 @@ export function VerbFacts({ verb }: { verb: Verb }): ReactElement {
         )}
       </View>
       <MixedText variant="caption" tone="muted" style={styles.types}>
-        {verb.rootTypes.map((type) => grammar(`rootType.${type}`)).join(" · ")}
+        {verb.rootTypes.map(nameOf).join(" · ")}
       </MixedText>
     </View>
   );

@@ -56,16 +56,23 @@ function Headword({ verb }: { verb: Verb }): ReactElement {
 }
 
 /** «гладить / погладить (утюгом)». */
-function SenseLine({ sense, main }: { sense: Sense; main: boolean }): ReactElement {
+function SenseLine({ sense, number }: { sense: Sense; number: number | null }): ReactElement {
   const { text, perfective, hint } = sense;
   const rest = [perfective && ` / ${perfective}`, hint && ` (${isolateHebrew(hint)})`].join("");
   return (
-    <Text variant={main ? "subtitle" : "body"}>
-      {text}
-      <Text tone="muted" style={styles.aside}>
-        {rest}
+    <View accessible style={styles.sense}>
+      {number !== null && (
+        <Text variant="caption" tone="muted">
+          {number}
+        </Text>
+      )}
+      <Text variant={(number ?? 1) === 1 ? "subtitle" : "body"} style={styles.senseText}>
+        {text}
+        <Text tone="muted" style={styles.aside}>
+          {rest}
+        </Text>
       </Text>
-    </Text>
+    </View>
   );
 }
 
@@ -83,7 +90,11 @@ export const VerbHeader = memo(function VerbHeader({ verb }: { verb: Verb }): Re
             </Text>
           )}
           {verb.senses.map((sense, index) => (
-            <SenseLine key={index} sense={sense} main={index === 0} />
+            <SenseLine
+              key={index}
+              sense={sense}
+              number={verb.senses.length > 1 ? index + 1 : null}
+            />
           ))}
           {!verb.hasInfinitive && (
             <Text variant="caption" tone="muted" style={styles.remark}>
@@ -107,6 +118,8 @@ const styles = StyleSheet.create({
   spelling: { lineHeight: 24 },
   transcription: { flexGrow: 1, flexShrink: 1, lineHeight: 24 },
   senses: { gap: 2 },
+  sense: { flexDirection: "row", alignItems: "baseline", gap: SPACE.sm },
+  senseText: { flex: 1 },
   aside: { fontWeight: "400" },
   remark: { fontStyle: "italic" },
 });

@@ -1,5 +1,5 @@
 import { use, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { HebrewWord } from "@/lib/components/hebrew-word";
 import { Text } from "@/lib/components/text";
 import type { Verb } from "@/lib/core/dictionary/types";
@@ -15,6 +15,7 @@ export function VerbTitle({ verb }: { verb: Verb }): ReactElement {
         size={20}
         align="left"
         allowFontScaling={false}
+        style={styles.headword}
       />
       <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {verb.senses.map(({ text }) => text).join(", ")}
@@ -22,3 +23,7 @@ export function VerbTitle({ verb }: { verb: Verb }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  headword: { lineHeight: 29, paddingHorizontal: 0 },
+});

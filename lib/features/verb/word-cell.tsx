@@ -19,6 +19,10 @@ interface WordCellProps {
   description: string;
   /** The line above the word. */
   children?: ReactNode;
+  /** A short remark at the left of the word. */
+  tag?: string;
+  /** A full spelling that stands just above, and is not repeated. */
+  spellingAbove?: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +32,8 @@ export function WordCell({
   fontSize,
   description,
   children,
+  tag,
+  spellingAbove,
   style,
 }: WordCellProps): ReactElement {
   const { t } = useTranslation("verb");
@@ -35,6 +41,7 @@ export function WordCell({
   const showTranscription = useSettings((settings) => settings.showTranscription);
   const { play, dimmed, hint } = useSpeaker(word);
   const spelling = otherSpelling(word, showVowels);
+  const hebrew = <HebrewWord word={word} showVowels={showVowels} size={fontSize} />;
   return (
     <Pressable
       label={`${showVowels ? word.text : word.plain}, ${description}`}
@@ -43,7 +50,16 @@ export function WordCell({
       style={[styles.cell, style]}
     >
       {children}
-      <HebrewWord word={word} showVowels={showVowels} size={fontSize} />
+      {tag === undefined ? (
+        hebrew
+      ) : (
+        <View style={styles.tagged}>
+          <Text variant="caption" tone="muted" style={styles.tag}>
+            {tag}
+          </Text>
+          {hebrew}
+        </View>
+      )}
       <View style={styles.under}>
         <View style={styles.sound}>
           <SpeakerIcon dimmed={dimmed} size={16} />
@@ -53,7 +69,7 @@ export function WordCell({
             </Text>
           )}
         </View>
-        {spelling !== null && (
+        {spelling !== null && spelling !== spellingAbove && (
           <HebrewText size={16} tone="muted" style={styles.spelling}>
             {spelling}
           </HebrewText>
@@ -64,9 +80,26 @@ export function WordCell({
 }
 
 const styles = StyleSheet.create({
-  cell: { justifyContent: "flex-start", paddingHorizontal: CELL_PADDING, paddingVertical: 6 },
+  cell: {
+    justifyContent: "flex-start",
+    paddingHorizontal: CELL_PADDING,
+    paddingTop: SPACE.xs,
+    paddingBottom: 6,
+  },
+  tagged: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  tag: { flexGrow: 1, fontSize: 13, fontStyle: "italic" },
   // Where both do not fit one line, the spelling stays next to the word.
-  under: { flexDirection: "row", flexWrap: "wrap-reverse", justifyContent: "flex-end" },
+  under: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    justifyContent: "flex-end",
+    columnGap: SPACE.xs,
+  },
   sound: {
     flexGrow: 1,
     flexShrink: 1,
