@@ -1,5 +1,6 @@
 import "tsx/cjs";
 import type { ConfigContext, ExpoConfig } from "expo/config";
+import { withoutCloudBackup } from "./plugins/no-cloud-backup";
 import { withoutPush } from "./plugins/no-push";
 import { withStorageLimit } from "./plugins/storage-limit";
 
@@ -11,17 +12,16 @@ export default function configure({ config }: ConfigContext): ExpoConfig {
   const blockedInRelease = isDevelopment ? [] : ["android.permission.SYSTEM_ALERT_WINDOW"];
   const audioPackUrl = process.env.AUDIO_PACK_URL;
 
-  return withStorageLimit(
-    withoutPush({
-      ...base,
-      name: isDevelopment ? `${base.name} (dev)` : base.name,
-      ios: { ...base.ios, bundleIdentifier: `${base.ios?.bundleIdentifier}${idSuffix}` },
-      android: {
-        ...base.android,
-        package: `${base.android?.package}${idSuffix}`,
-        blockedPermissions: [...(base.android?.blockedPermissions ?? []), ...blockedInRelease],
-      },
-      extra: { ...base.extra, ...(audioPackUrl ? { audioPackUrl } : {}) },
-    }),
-  );
+  const app: ExpoConfig = {
+    ...base,
+    name: isDevelopment ? `${base.name} (dev)` : base.name,
+    ios: { ...base.ios, bundleIdentifier: `${base.ios?.bundleIdentifier}${idSuffix}` },
+    android: {
+      ...base.android,
+      package: `${base.android?.package}${idSuffix}`,
+      blockedPermissions: [...(base.android?.blockedPermissions ?? []), ...blockedInRelease],
+    },
+    extra: { ...base.extra, ...(audioPackUrl ? { audioPackUrl } : {}) },
+  };
+  return withoutCloudBackup(withStorageLimit(withoutPush(app)));
 }
