@@ -4,6 +4,7 @@ import { useTheme } from "@/lib/stores/settings";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
+import { useTextRoom } from "./text-room";
 
 interface SegmentedTabsProps<Value> {
   /** Names the group for screen readers. */
@@ -20,8 +21,13 @@ export function SegmentedTabs<Value extends string | number>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   const theme = useTheme();
+  const { cramped } = useTextRoom();
   return (
-    <View role="tablist" aria-label={label} style={[styles.tabs, theme.fill.surface]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.tabs, !cramped && styles.row, theme.fill.surface]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -30,7 +36,7 @@ export function SegmentedTabs<Value extends string | number>({
             role="tab"
             selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, selected && theme.fill.accent]}
+            style={[styles.tab, !cramped && styles.share, selected && theme.fill.accent]}
           >
             <Text variant="label" tone={selected ? "onAccent" : "muted"} style={styles.title}>
               {option.label}
@@ -43,7 +49,9 @@ export function SegmentedTabs<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: "row", borderRadius: RADIUS },
-  tab: { flex: 1, padding: SPACE.sm, borderRadius: RADIUS },
+  tabs: { borderRadius: RADIUS },
+  row: { flexDirection: "row" },
+  share: { flex: 1 },
+  tab: { padding: SPACE.sm, borderRadius: RADIUS },
   title: { textAlign: "center" },
 });

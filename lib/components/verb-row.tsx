@@ -24,8 +24,9 @@ export function verbRowHeight(fontScale: number): number {
 interface VerbRowProps extends Omit<PressableProps, "children"> {
   verb: VerbSummary;
   showVowels: boolean;
-  /** A remark after the binyan. */
-  tag?: string;
+  /** These two follow the binyan, each in its own colour. */
+  remark?: string | null;
+  warning?: string | null;
   /** Goes under the verb, across the row. */
   children?: ReactNode;
 }
@@ -34,7 +35,8 @@ interface VerbRowProps extends Omit<PressableProps, "children"> {
 export function VerbRow({
   verb,
   showVowels,
-  tag,
+  remark,
+  warning,
   children,
   style,
   ...rest
@@ -58,11 +60,16 @@ export function VerbRow({
             <Text variant="caption" tone="muted">
               {t(`binyan.${verb.binyan}`)}
             </Text>
-            {tag !== undefined && (
-              <Text variant="caption" tone="suffix">
-                {tag}
+            {remark ? (
+              <Text variant="caption" tone="accent" style={styles.remark}>
+                {isolateHebrew(remark)}
               </Text>
-            )}
+            ) : null}
+            {warning ? (
+              <Text variant="caption" tone="suffix">
+                {warning}
+              </Text>
+            ) : null}
             {studied && <Icon name="listed" size={16} tone="accent" />}
           </View>
         </View>
@@ -79,5 +86,6 @@ const styles = StyleSheet.create({
   russian: { flex: 1 },
   gloss: { lineHeight: 20 },
   binyan: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
+  remark: { flexShrink: 1 },
   root: { lineHeight: 20 },
 });

@@ -57,7 +57,8 @@ test("a verbal noun opens the card at its details", async () => {
 });
 
 test.each([
-  ["כ-ת-ב", "root כ־ת־ב"],
+  ["כ-ת-ב", "by root"],
+  ["לכתוב", "infinitive"],
   ["писать", "meaning “писать”"],
   ["лихтов", "sounds like “лихто́в”"],
   ["וכשכתבתי", "with וכש־ before it"],

@@ -1,12 +1,6 @@
 import type { TFunction } from "i18next";
-import { formatRoot } from "@/lib/components/root-text";
-import type { Match, Reading, SearchRow } from "@/lib/core/search/types";
+import type { Match, Reading } from "@/lib/core/search/types";
 import { cellLabel, participleFormLabel } from "@/lib/i18n/grammar-labels";
-
-interface Translators {
-  t: TFunction<"dictionary">;
-  grammar: TFunction<"grammar">;
-}
 
 /** The words of the card that a match points at, the likeliest first. */
 export function readingsOf(match: Match | null): Reading[] {
@@ -32,20 +26,30 @@ function nameOf(grammar: TFunction<"grammar">, { place, variantLabel }: Reading)
   }
 }
 
-/** Why a row is in the results, a line for each reading: «דִּבַּרְתִּי — прошедшее время, я». */
-export function explainMatch({ t, grammar }: Translators, { verb, match }: SearchRow): string[] {
-  if (!match) return [];
-  // Always pointed: often only the marks tell the readings apart.
-  const readings = readingsOf(match).map((word) => `${word.text} — ${nameOf(grammar, word)}`);
-  switch (match.kind) {
+/** The row already shows the infinitive, which then needs no line of its own. */
+function isInfinitiveAlone(match: Match | null): boolean {
+  return readingsOf(match).every(({ place }) => place.kind === "infinitive");
+}
+
+/** A line for each reading: «דִּבַּרְתִּי — прошедшее время, я». Often only the marks tell them apart. */
+export function readingLines(grammar: TFunction<"grammar">, match: Match | null): string[] {
+  if (isInfinitiveAlone(match)) return [];
+  return readingsOf(match).map((reading) => `${reading.text} — ${nameOf(grammar, reading)}`);
+}
+
+/** What the readings do not say of why a row matched. */
+export function matchRemark(t: TFunction<"dictionary">, match: Match | null): string | null {
+  switch (match?.kind) {
+    case undefined:
+      return null;
     case "root":
-      return [t("match.root", { root: formatRoot(verb.root) })];
+      return t("match.root");
     case "sense":
-      return [...readings, t("match.sense", { text: match.text })];
+      return t("match.sense", { text: match.text });
     case "sound":
-      return [...readings, t("match.sound", { transcription: match.transcription })];
+      return t("match.sound", { transcription: match.transcription });
     case "form":
-      if (match.proclitic === "") return readings;
-      return [...readings, t("match.proclitic", { letters: `${match.proclitic}\u05BE` })];
+      if (match.proclitic) return t("match.proclitic", { letters: `${match.proclitic}\u05BE` });
+      return isInfinitiveAlone(match) ? t("match.infinitive") : null;
   }
 }

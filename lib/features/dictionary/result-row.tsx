@@ -7,7 +7,7 @@ import { VerbRow } from "@/lib/components/verb-row";
 import { cardParams } from "@/lib/core/dictionary/card-target";
 import type { SearchRow } from "@/lib/core/search/types";
 import { useSettings, useTheme } from "@/lib/stores/settings";
-import { explainMatch, readingsOf } from "./explain-match";
+import { matchRemark, readingLines, readingsOf } from "./explain-match";
 
 function openCard({ verb, match }: SearchRow): void {
   Keyboard.dismiss();
@@ -31,12 +31,13 @@ export const ResultRow = memo(function ResultRow({ row, height }: ResultRowProps
       testID="result"
       verb={row.verb}
       showVowels={showVowels}
-      tag={row.match?.approximate ? t("match.approximate") : undefined}
+      remark={matchRemark(t, row.match)}
+      warning={row.match?.approximate ? t("match.approximate") : null}
       onPress={() => openCard(row)}
       style={[styles.row, theme.border.divider, { height }]}
     >
-      {explainMatch({ t, grammar }, row).map((line, index) => (
-        <MixedText key={index} variant="caption" tone="accent">
+      {readingLines(grammar, row.match).map((line, index) => (
+        <MixedText key={index} variant="caption" tone="accent" style={styles.reading}>
           {line}
         </MixedText>
       ))}
@@ -45,5 +46,6 @@ export const ResultRow = memo(function ResultRow({ row, height }: ResultRowProps
 });
 
 const styles = StyleSheet.create({
+  reading: { lineHeight: 26 },
   row: { borderBottomWidth: StyleSheet.hairlineWidth },
 });

@@ -51,7 +51,7 @@ export const RelatedTab = memo(function RelatedTab({
             verb={relative}
             showVowels={showVowels}
             onPress={() => router.push({ pathname: "/verb/[id]", params: { id: relative.id } })}
-            tag={relative.id === partnerId ? t(`related.${voiceOf(relative)}`) : undefined}
+            remark={relative.id === partnerId ? t(`related.${voiceOf(relative)}`) : null}
           />
         ))}
       </Section>

@@ -13,8 +13,6 @@ const HEADWORD_BOTTOM = 72;
 const READING_LINE = 0.4;
 /** Where the marked cell comes to rest. It is above the reading line, so its tense is current. */
 const MARKED_LINE = 0.3;
-/** A marked cell with this much of it in view needs no scrolling, and the header stays. */
-const CELL_HEIGHT = 150;
 
 interface CardScroll {
   scrollView: RefObject<ScrollView | null>;
@@ -31,7 +29,8 @@ export function useCardScroll(): CardScroll {
   const views = useRef(new Map<AnchorName, View | null>());
   const tops = useRef(new Map<Tense, number>());
   const heights = useRef({ view: 0, content: 0 });
-  const revealed = useRef(false);
+  /** Where to scroll as soon as it has been laid out. */
+  const destination = useRef<"marked" | Tense | null>("marked");
   /** Where the last jump ended. A short table cannot always reach the reading line. */
   const jumpedTo = useRef<number | null>(null);
   const [tense, setTense] = useState<Tense>("past");
@@ -39,9 +38,30 @@ export function useCardScroll(): CardScroll {
 
   const anchor = useCallback<Anchor>((name) => (view) => void views.current.set(name, view), []);
 
-  function measure(name: AnchorName, onTop: (top: number) => void): void {
+  function measure(name: AnchorName, onPlace: (top: number, height: number) => void): void {
     const content = views.current.get("content");
-    if (content) views.current.get(name)?.measureLayout(content, (_left, top) => onTop(top));
+    if (!content) return;
+    views.current.get(name)?.measureLayout(content, (_x, top, _w, height) => onPlace(top, height));
+  }
+
+  function scrollTo(y: number): void {
+    scrollView.current?.scrollTo({ y, animated: false });
+  }
+
+  function reachDestination(): void {
+    const name = destination.current;
+    if (name === null) return;
+    if (name === "marked") destination.current = null;
+    measure(name, (top, height) => {
+      const { view, content } = heights.current;
+      if (name === "marked") {
+        // A cell that is already in view leaves the header on the screen.
+        if (top + height > view) scrollTo(top - view * MARKED_LINE);
+      } else if (top + height <= content) {
+        destination.current = null;
+        scrollTo((jumpedTo.current = Math.min(top, content - view)));
+      }
+    });
   }
 
   // Measured afresh, since `onLayout` on the web misses a view that moves but keeps its size.
@@ -49,20 +69,13 @@ export function useCardScroll(): CardScroll {
     const { view, content } = Object.assign(heights.current, change);
     if (view === 0 || content === 0) return;
     for (const name of TENSES) measure(name, (top) => tops.current.set(name, top));
-    if (revealed.current) return;
-    revealed.current = true;
-    measure("marked", (top) => {
-      if (top + CELL_HEIGHT <= view) return;
-      scrollView.current?.scrollTo({ y: top - view * MARKED_LINE, animated: false });
-    });
+    reachDestination();
   }
 
   function jumpTo(target: Tense): void {
     setTense(target);
-    measure(target, (top) => {
-      jumpedTo.current = Math.min(top, heights.current.content - heights.current.view);
-      scrollView.current?.scrollTo({ y: jumpedTo.current, animated: false });
-    });
+    destination.current = target;
+    reachDestination();
   }
 
   function follow(offset: number): void {
