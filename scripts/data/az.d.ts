@@ -6,6 +6,7 @@ declare module "az" {
     tense?: string;
     masc?: true;
     nomn?: true;
+    Abbr?: true;
     Supr?: true;
     Name?: true;
     Surn?: true;

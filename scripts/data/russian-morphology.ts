@@ -11,7 +11,7 @@ const LONG_ADJECTIVES = ["PRTF", "ADJF"];
 
 /** Search reduces a long adjective or participle to its masculine nominative, so one is enough. */
 function isIndexed({ tag }: Parse): boolean {
-  if (tag.POS === "COMP" || tag.Supr) return false;
+  if (tag.POS === "COMP" || tag.Supr || tag.Abbr) return false;
   return !LONG_ADJECTIVES.includes(tag.POS) || Boolean(tag.masc && tag.nomn);
 }
 

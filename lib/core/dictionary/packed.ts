@@ -1,8 +1,8 @@
 /** Lists that are read in place, so that loading one costs no more than loading a string. */
 
-/** Digits run from `#` to `[`: one byte each, and JSON escapes none of them. */
+/** Digits run from `#` to `~`, one byte each. Two of them number every verb. */
 const ZERO = 35;
-const BASE = 57;
+const BASE = 92;
 
 /** Whole numbers of `width` digits each. */
 export interface Numbers {
@@ -45,10 +45,9 @@ export function numberCount({ width, digits }: Numbers): number {
 }
 
 export function numberAt({ width, digits }: Numbers, index: number): number {
-  let value = 0;
-  for (let at = index * width, end = at + width; at < end; at++) {
-    value = value * BASE + digits.charCodeAt(at) - ZERO;
-  }
+  const start = index * width;
+  let value = digits.charCodeAt(start) - ZERO;
+  for (let at = 1; at < width; at++) value = value * BASE + digits.charCodeAt(start + at) - ZERO;
   return value;
 }
 

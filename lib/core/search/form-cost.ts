@@ -53,9 +53,6 @@ export function verbCost(verb: number): number {
   return 1.3 * Math.log(verb + 10);
 }
 
-/** Past this, a match may well be a common word misspelt: לעסות for לעשות. */
-export const RARE_FORM_COST = verbCost(2000) + INFINITIVE_COST;
-
 export function formCost({ verb, detail }: Posting): number {
   return (
     verbCost(verb) +

@@ -26,11 +26,18 @@ function listAll(bundle: Bundle, order: ListOrder = "alphabetical"): Listing {
   };
 }
 
+/** In text of both languages, the one that comes first decides. */
 function listMatches(bundle: Bundle, text: string): Listing {
   const ranking = new Ranking();
-  if (/[א-ת]/.test(text)) findHebrew(bundle, text, ranking);
-  else if (/[а-яё]/i.test(text)) findRussian(bundle, text, ranking);
-  else findSound(bundle, text, ranking);
+  const hebrewAt = text.search(/[א-ת]/);
+  const russianAt = text.search(/[а-яёА-ЯЁ]/);
+  if (hebrewAt < 0 && russianAt < 0) findSound(bundle, text, ranking);
+  else if (russianAt < 0 || (hebrewAt >= 0 && hebrewAt < russianAt))
+    findHebrew(bundle, text, ranking);
+  else {
+    findRussian(bundle, text, ranking);
+    if (hebrewAt >= 0 && ranking.count === 0) findHebrew(bundle, text, ranking);
+  }
   return ranking;
 }
 

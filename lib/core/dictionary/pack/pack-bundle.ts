@@ -8,6 +8,7 @@ import { packKeyIndex } from "../../search/pack/pack-key-index";
 import { senseKeys } from "../../search/pack/sense-keys";
 import type { Morphology } from "../../search/pack/sense-keys";
 import { senseCost } from "../../search/russian/sense-cost";
+import { MIN_UNFINISHED_LENGTH } from "../../search/sound/sound-keys";
 import type { Bundle, DetailsSection, PackedDetails, VerbsSection } from "../bundle";
 import { deduplicate, packNumbers, packStrings } from "../packed";
 import { wordsBySlot } from "../slots";
@@ -85,6 +86,6 @@ export function packBundle(
       roots: packKeyIndex(rootKeys(tables), rootCost),
     },
     russian: packKeyIndex(senseKeys(entries, formsOf), senseCost, { sharedLists: true }),
-    sounds: packKeyIndex(soundKeys(tables), formCost),
+    sounds: packKeyIndex(soundKeys(tables), formCost, { shortestPrefix: MIN_UNFINISHED_LENGTH }),
   };
 }

@@ -1,17 +1,21 @@
 /** The order of Hebrew results. docs/search.md states it. */
 import type { Bundle } from "../../dictionary/bundle";
 import { placeOf } from "../../dictionary/slots";
-import { isShortSpelling, RARE_FORM_COST, slotOf } from "../form-cost";
-import { completionsOf, keysFrom } from "../keys/key-index";
+import { isShortSpelling, slotOf } from "../form-cost";
+import { completionsOf } from "../keys/key-index";
 import { byCost } from "../ranking";
 import type { Hit, Ranking } from "../ranking";
 import { completeForms, distantForms, formsByEar, wholeForms } from "./forms";
 import { splitProclitics } from "./proclitics";
+import type { Split } from "./proclitics";
 import { parseHebrew } from "./query";
 import type { HebrewQuery, TypedWord } from "./query";
 import { rootCost, rootFamily } from "./roots";
 
-/** With more results than this, the word is more likely unfinished than misspelt. */
+/** A form of any rarer verb may well be a common one misspelt: לעסות for לעשות. */
+const COMMON_VERBS = 1000;
+/** So may a short word that happens to begin a few longer ones. */
+const SHORT_WORD = 4;
 const FEW_RESULTS = 8;
 
 /** A main form in its full spelling. */
@@ -40,36 +44,54 @@ function addFamily(family: Hit[], forms: Hit[], ranking: Ranking): void {
   );
 }
 
-/** A proclitic is split off only where the word as typed matches nothing. */
-function addCompletions(bundle: Bundle, word: TypedWord, matched: boolean, ranking: Ranking): void {
-  const whole = { proclitic: "", key: word.key };
-  for (const split of matched ? [whole] : [whole, ...splitProclitics(word.key)]) {
-    const completions = completeForms(bundle, word, split, !matched);
-    if (!completions) continue;
-    ranking.addCompletions(completions, { kind: "form", proclitic: split.proclitic });
-    return;
-  }
-}
-
-function addWords(bundle: Bundle, { words, alone }: HebrewQuery, ranking: Ranking): void {
-  const last = words[words.length - 1];
-  if (!last) return;
-  const pointed = words.some((word) => word.pointed);
+function addWholeWords(bundle: Bundle, { words, alone }: HebrewQuery, ranking: Ranking): void {
   const forms = words.flatMap((word) => wholeForms(bundle, word));
-  const family = alone && !(pointed && forms.length > 0) ? rootFamily(bundle, last) : [];
-  if (family.length > 0) addFamily(family, forms, ranking);
+  const [word] = words;
+  if (word && alone && !(word.pointed && forms.length > 0)) {
+    const family = rootFamily(bundle, word);
+    if (family.length > 0) addFamily(family, forms, ranking);
+  }
   ranking.add(exactAmong(forms));
   ranking.add(forms);
+}
 
+/** Completes the first split that can be completed, and returns it. */
+function addCompletions(
+  bundle: Bundle,
+  word: TypedWord,
+  splits: Split[],
+  ranking: Ranking,
+): Split | undefined {
+  const loosely = ranking.count === 0;
+  return splits.find((split) => {
+    const completions = completeForms(bundle, word, split, loosely);
+    if (completions)
+      ranking.addCompletions(completions, { kind: "form", proclitic: split.proclitic });
+    return completions !== null;
+  });
+}
+
+function addWords(bundle: Bundle, query: HebrewQuery, ranking: Ranking): void {
+  const { words } = query;
+  const last = words[words.length - 1];
+  if (!last) return;
+  const asTyped = { proclitic: "", key: last.key };
+
+  addWholeWords(bundle, query, ranking);
   const matched = ranking.count > 0;
-  const unfinished = !last.closed && keysFrom(bundle.hebrew.forms, last.key) !== null;
-  if (unfinished) addCompletions(bundle, last, matched, ranking);
+  const completed = !last.closed && addCompletions(bundle, last, [asTyped], ranking);
+  const best = ranking.at(0);
+  if (best && (last.pointed || ranking.count > FEW_RESULTS)) return;
 
-  const settled = family.length > 0 || forms.some(({ cost }) => pointed || cost < RARE_FORM_COST);
-  if (settled || ranking.count > FEW_RESULTS) return;
+  const isCommon = best !== undefined && best.verb < COMMON_VERBS;
+  if (isCommon && (matched || last.key.length > SHORT_WORD)) return;
   ranking.add(words.flatMap((word) => formsByEar(bundle, word)));
-  if (matched || unfinished) return;
-  addCompletions(bundle, last, false, ranking);
+  if (matched || isCommon) return;
+  if (!completed) {
+    const split = addCompletions(bundle, last, [asTyped, ...splitProclitics(last.key)], ranking);
+    // A first letter may be a proclitic by chance, but a chain of them is meant.
+    if (split && split.proclitic.length > 1) return;
+  }
   ranking.add(words.flatMap((word) => distantForms(bundle, word)));
 }
 

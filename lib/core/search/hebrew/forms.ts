@@ -20,7 +20,7 @@ import { canFollow, splitProclitics } from "./proclitics";
 import type { Split } from "./proclitics";
 import type { Subject, TypedWord } from "./query";
 
-const WRONG_SUBJECT_COST = 4;
+const WRONG_SUBJECT_COST = 6;
 const PROCLITIC_LETTER_COST = 0.7;
 /** Under a prefix with more keys than this, checking each one would take too long. */
 const MAX_KEYS_TO_NARROW = 200;

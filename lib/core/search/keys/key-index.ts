@@ -91,8 +91,10 @@ export function listCompletions(postings: readonly Posting[], costOf: Cost): Com
   };
 }
 
-function storedCompletions(prefixes: PostingTable, prefix: string): Completions {
-  const list = listOf(prefixes, locate(prefixes.keys, prefix)?.first ?? 0);
+function storedCompletions(prefixes: PostingTable, prefix: string): Completions | null {
+  const range = locate(prefixes.keys, prefix);
+  if (!range?.isKey) return null;
+  const list = listOf(prefixes, range.first);
   const start = numberAt(prefixes.starts, list);
   const end = numberAt(prefixes.starts, list + 1);
   return {

@@ -41,11 +41,14 @@ function packSharingLists(keys: readonly string[], lists: Posting[][]): PostingT
   return packTable(keys, distinct, indexes);
 }
 
-/** `sharedLists` pays where many keys have the same postings, as the forms of a Russian word do. */
+/**
+ * `sharedLists` pays where many keys have the same postings, as the forms of a Russian word do.
+ * A prefix under `shortestPrefix` letters that has many keys gets no completions.
+ */
 export function packKeyIndex(
   postings: KeyPostings,
   costOf: Cost,
-  { sharedLists = false } = {},
+  { sharedLists = false, shortestPrefix = 1 } = {},
 ): KeyIndex {
   const keys = [...postings.keys()].sort();
   const lists = keys.map((key) => postings.get(key) ?? []);
@@ -62,7 +65,7 @@ export function packKeyIndex(
       for (const list of below) for (const posting of list) candidates.push(posting);
     });
     const ranked = bestOfEachVerb(candidates, costOf);
-    if (prefix) completions.set(prefix, ranked);
+    if (prefix.length >= shortestPrefix) completions.set(prefix, ranked);
     return ranked;
   }
 

@@ -6,11 +6,10 @@ import type { Posting } from "../keys/key-index";
 import { keysOneTypoAway, rewrittenKeys } from "../keys/near-keys";
 import type { NearKey } from "../keys/near-keys";
 import type { Hit, Ranking, Reason } from "../ranking";
-import { SOUND_REWRITES, typedSounds } from "./sound-keys";
+import { MIN_UNFINISHED_LENGTH, SOUND_REWRITES, spokenPlainly, typedSounds } from "./sound-keys";
 
 const MAX_WORDS = 4;
 const MAX_LENGTH = 30;
-const MIN_UNFINISHED_LENGTH = 3;
 /** Shorter words get one uncertain letter and no typo, or any short word would match. */
 const LONG_WORD = 6;
 /** Reading a letter as another sound, or adding an h, is allowed but less likely. */
@@ -33,11 +32,11 @@ export function matchSounds(bundle: Bundle, text: string): SoundMatches {
   const words = (typed.length > 1 ? [typed.join(""), ...typed] : typed).filter(
     (word) => word.length <= MAX_LENGTH && /[aeiou]/.test(word),
   );
-  const spoken = (word: string): string => word.replace(/Y/g, "");
   const readingsOf = (word: string, budget: number): NearKey[] =>
     rewrittenKeys(sounds.whole.keys, word, SOUND_REWRITES, budget).map((near) => ({
       ...near,
-      cost: near.cost * UNCERTAIN_LETTER_COST + (near.key === spoken(word) ? 0 : REREADING_COST),
+      cost:
+        near.cost * UNCERTAIN_LETTER_COST + (near.key === spokenPlainly(word) ? 0 : REREADING_COST),
     }));
   const hitsOf = (keys: NearKey[], reason: Reason): Hit[] =>
     keys
@@ -56,16 +55,16 @@ export function matchSounds(bundle: Bundle, text: string): SoundMatches {
   }
 
   function guess(word: string): NearKey[] {
-    if (spoken(word).length < LONG_WORD) return readingsOf(word, 1);
+    if (spokenPlainly(word).length < LONG_WORD) return readingsOf(word, 1);
     const near = readingsOf(word, 2).filter(({ whole }) => whole);
     if (near.length > 0) return near;
-    return keysOneTypoAway(sounds.whole.keys, spoken(word)).map((key) => {
+    return keysOneTypoAway(sounds.whole.keys, spokenPlainly(word)).map((key) => {
       return { key, cost: 0, whole: true };
     });
   }
 
   const readings = words.map((word) => readingsOf(word, 0));
-  const last = spoken(words[words.length - 1] ?? "");
+  const last = spokenPlainly(words[words.length - 1] ?? "");
   return {
     exact: () => hitsOf(readings.flat(), { kind: "sound" }),
     unfinished: () =>

@@ -1,6 +1,9 @@
 /** Pronunciations and people's spellings of them, in one alphabet: that of hebrew/phonemes.ts. */
 import { groupRewrites, interchangeable } from "../keys/near-keys";
 
+/** Fewer sounds than this begin too many words to be worth completing. */
+export const MIN_UNFINISHED_LENGTH = 3;
+
 /** `Y` is a y that may not be meant: «е» is both *ye* and *e*. */
 // prettier-ignore
 const CYRILLIC: Record<string, string> = {
@@ -10,8 +13,7 @@ const CYRILLIC: Record<string, string> = {
 };
 // prettier-ignore
 const LATIN: Record<string, string> = {
-  tch: "C", sch: "S", sh: "S", zh: "Z", kh: "x", ch: "x", tz: "c", ph: "f", ck: "k", oo: "u",
-  ou: "u", c: "k", q: "k", w: "v", j: "J",
+  sh: "S", kh: "x", ch: "x", tz: "c", ph: "f", ck: "k", oo: "u", c: "k", q: "k", w: "v", j: "J",
 };
 const LATIN_SPELLING = new RegExp(Object.keys(LATIN).join("|"), "g");
 
@@ -26,6 +28,7 @@ export const SOUND_REWRITES = groupRewrites([
   ["h", "", 0],
   ["x", "C", 0],
   ["J", "y", 0],
+  ["z", "Z", 0],
   ["i", "y", 0],
   ...interchangeable(["e ", "a ", "y ", "ei", "zc"], 1),
   ["y", "i", 1],
@@ -49,12 +52,18 @@ export function typedSounds(text: string): string[] {
     .replace(/и\u0306/g, "й")
     .replace(/е\u0308/g, "ё")
     .replace(/s\u030C/g, "sh")
-    .replace(/[\u0300-\u036F'`\u02BB-\u02BF\u2018\u2019-]/g, "");
-  return (plain.match(/[a-zа-яёһ]+/g) ?? []).map((word) =>
+    .replace(/[\u0300-\u036F]/g, "")
+    .replace(/[`\u02BB-\u02BF\u2018\u2019-]/g, "'");
+  return (plain.match(/[a-zа-яёһ][a-zа-яёһ']*/g) ?? []).map((word) =>
     soundKey(
       word
         .replace(LATIN_SPELLING, (spelling) => LATIN[spelling] ?? spelling)
         .replace(/[а-яёһ]/g, (letter) => CYRILLIC[letter] ?? letter),
     ),
   );
+}
+
+/** The likeliest key for a typed word. */
+export function spokenPlainly(typed: string): string {
+  return typed.replace(/(^|[aeiou])Y/g, "$1y").replace(/Y/g, "");
 }
