@@ -34,7 +34,7 @@ const EXPLANATIONS: Record<Exclude<RuleName, "exception">, Explain> = {
 
 /** A silent last א sets the vowel before it, so showing another one first would only mislead. */
 function isOverruled(step: Step, next: Step | undefined): boolean {
-  return next?.rule === "last-alef-is-silent" && /^vowel-to-/.test(step.rule);
+  return next?.rule === "last-alef-is-silent" && step.rule.startsWith("vowel-to-");
 }
 
 function everydayPlural(pattern: Pattern, slot: Slot): string | undefined {
