@@ -4,6 +4,7 @@ import type { Lesson } from "../lessons/types";
 import { search } from "../search/search";
 import type { SearchOptions, SearchResult } from "../search/types";
 import type { Bundle } from "./bundle";
+import { findWords, type PlacedWord } from "./find-words";
 import { numberAt } from "./packed";
 import type { Related, Verb, VerbForm, VerbSummary } from "./types";
 import * as unpack from "./unpack";
@@ -31,6 +32,8 @@ export interface Dictionary {
   getRelated: (id: string) => Related;
   /** Those on the binyanim, then those on kinds of root. */
   getLessons: () => readonly Lesson[];
+  /** Every word that these unmarked letters spell exactly, in either spelling. */
+  findWords: (letters: string) => PlacedWord[];
   /** Commonest first. Unpacks no verb. */
   listVerbIds: (criteria?: VerbCriteria) => string[];
 }
@@ -61,6 +64,7 @@ export function createDictionary(bundle: Bundle): Dictionary {
     getRelated: (id) =>
       read(id, unpack.unpackRelated) ?? { verbs: [], partnerId: null, derived: [] },
     getLessons: () => bundle.lessons,
+    findWords: (letters) => findWords(bundle, letters),
     listVerbIds: (criteria = {}) => listVerbIds(bundle, criteria),
   };
 }

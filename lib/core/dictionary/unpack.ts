@@ -79,7 +79,7 @@ function splitSegments({ text, plain, sizes }: Spelling): Segment[] {
   return segments;
 }
 
-function unpackWord(
+export function unpackWord(
   bundle: Bundle,
   verb: number,
   slot: number,

@@ -1,8 +1,8 @@
 import type { Dictionary } from "../dictionary/dictionary";
+import type { PlacedWord } from "../dictionary/find-words";
 import { withoutFinalShapes } from "../hebrew/letter";
 import { cleanTyped, stripMarks } from "../hebrew/typed-text";
-import { shareMeaning, soundAlike, spells, standsIn, wordsOf, wordsSpelt } from "./likeness";
-import type { PlacedWord } from "./likeness";
+import { shareMeaning, soundAlike, standsIn } from "./likeness";
 import type { Answer, Outcome, Question, Verdict } from "./types";
 
 const HEBREW_LETTER = /[א-ת]/;
@@ -31,14 +31,15 @@ function judgeTyped(dictionary: Dictionary, question: Question, typed: string): 
     exercise === "listen"
       ? soundAlike(placed.word, target.word)
       : standsIn(placed, target.cell) && shareMeaning(placed.verb, target.verb);
-  const accepted = wordsOf(dictionary, target.verb).filter(fitsPrompt);
-  if (accepted.some(({ word }) => spells(letters, word))) return "correct";
-  if (wordsSpelt(dictionary, letters).some(fitsPrompt)) return "otherVerb";
+  const isOwn = ({ verb }: PlacedWord): boolean => verb.id === target.verb.id;
+  const fitting = dictionary.findWords(letters).filter(fitsPrompt);
+  if (fitting.length > 0) return fitting.some(isOwn) ? "correct" : "otherVerb";
 
-  const shapeless = accepted.flatMap(({ word }) => [word.plain, stripMarks(word.text)]);
-  return shapeless.map(withoutFinalShapes).includes(withoutFinalShapes(letters))
-    ? "finalLetter"
-    : "wrong";
+  const variants = dictionary.getForms(target.verb.id).filter(({ cell }) => cell === target.cell);
+  const shapeless = [target.word, ...(exercise === "write" ? variants : [])]
+    .flatMap(({ plain, text }) => [plain, stripMarks(text)])
+    .map(withoutFinalShapes);
+  return shapeless.includes(withoutFinalShapes(letters)) ? "finalLetter" : "wrong";
 }
 
 export function judge(dictionary: Dictionary, question: Question, answer: Answer): Verdict {

@@ -1,5 +1,6 @@
 /** Text as people type and paste it. */
 import { GERESH } from "./letter";
+import type { WrittenWord } from "./written-word";
 
 const INVISIBLE = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\u034F/g;
 const APOSTROPHE_AS_GERESH = /([גזצץ][\u0591-\u05C7]*)['`\u00B4\u02B9\u02BC\u2018\u2019\u2032]/g;
@@ -23,4 +24,9 @@ export function cleanTyped(text: string): string {
 
 export function stripMarks(text: string): string {
   return text.replace(MARKS, "");
+}
+
+/** `letters` has no marks, and may be in either spelling. */
+export function spells(letters: string, word: WrittenWord): boolean {
+  return letters === word.plain || letters === stripMarks(word.text);
 }
