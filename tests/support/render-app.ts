@@ -25,7 +25,9 @@ export async function renderApp(url = "/", routes: Record<string, ComponentType>
 export async function restartApp(url = "/") {
   await settle();
   screen.unmount();
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   resetStores();
   return renderApp(url);
 }

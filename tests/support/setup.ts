@@ -1,3 +1,4 @@
+import "react-native-gesture-handler/jestSetup";
 import * as mockAudio from "./fake-audio";
 import { fakeJsonFiles as mockJsonFiles, resetFiles } from "./fake-files";
 import { fakeNetwork as mockNetwork, resetNetwork } from "./fake-network";
