@@ -39,7 +39,7 @@ test("acceptance 3: four pointed and highlighted tables, whose marks the toggle 
 });
 
 test("acceptance 5: Related lists the root's verbs and the derived words, and opens a verb", async () => {
-  await renderApp("/verb/ktb-paal");
+  const app = await renderApp("/verb/ktb-paal");
   await press("tab", "Related");
   expect(screen.getByTestId("noun")).toHaveTextContent(/verbal noun/);
   expect(screen.getByText("כְּתִיבָה")).toBeOnTheScreen();
@@ -47,6 +47,6 @@ test("acceptance 5: Related lists the root's verbs and the derived words, and op
   expect(screen.getByText("כָּתוּב")).toBeOnTheScreen();
 
   await press("button", /hif'il/);
-  expect(screen).toHavePathname("/verb/ktb-hifil");
+  expect(app.getPathname()).toBe("/verb/ktb-hifil");
   expect(screen.getByRole("heading", { name: "לְהַכְתִּיב" })).toBeOnTheScreen();
 });

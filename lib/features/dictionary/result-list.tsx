@@ -36,7 +36,7 @@ export const ResultList = memo(function ResultList({
           : (_, index) => ({ index, length: height, offset: height * index })
       }
       initialNumToRender={browsing ? 12 : 8}
-      windowSize={7}
+      windowSize={browsing ? 7 : 5}
       keyboardShouldPersistTaps="handled"
       // Not `keyboardDismissMode`, which on the web takes the focus away at any scroll.
       onScrollBeginDrag={() => Keyboard.dismiss()}

@@ -1,4 +1,4 @@
-import { use, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { HebrewText } from "@/lib/components/hebrew-text";
@@ -7,7 +7,6 @@ import { Text } from "@/lib/components/text";
 import type { Tone } from "@/lib/theme/palettes";
 import { updateSettings, useSettings, useTheme } from "@/lib/stores/settings";
 import { RADIUS } from "@/lib/theme/metrics";
-import { ShowVowelsContext } from "./show-vowels";
 
 interface ToggleProps {
   label: string;
@@ -37,10 +36,14 @@ function Toggle({ label, on, onChange, glyph }: ToggleProps): ReactElement {
   );
 }
 
+interface DisplayTogglesProps {
+  showVowels: boolean;
+  onVowels: (on: boolean) => void;
+}
+
 /** In the top bar, so that they can be reached from any table. */
-export function DisplayToggles({ onVowels }: { onVowels: (on: boolean) => void }): ReactElement {
+export function DisplayToggles({ showVowels, onVowels }: DisplayTogglesProps): ReactElement {
   const { t } = useTranslation("verb");
-  const showVowels = use(ShowVowelsContext);
   const showTranscription = useSettings((settings) => settings.showTranscription);
   return (
     <>

@@ -25,12 +25,14 @@ export function VerbCard({ verb, target }: { verb: Verb; target: CardTarget }): 
   const { scrollView, scrollProps, anchor, tense, jumpTo, pastHeadword } = useCardScroll();
   // A card that opens at a cell needs all its tables at once, to scroll there.
   const complete = useDeferredValue(true, target.cells.length > 0);
+  // The toggle answers first, and the words follow without holding up a touch.
+  const pointed = useDeferredValue(showVowels);
   return (
-    <ShowVowelsContext value={showVowels}>
+    <ShowVowelsContext value={pointed}>
       <Screen
         back
         subject={pastHeadword && <VerbTitle verb={verb} />}
-        actions={<DisplayToggles onVowels={setShowVowels} />}
+        actions={<DisplayToggles showVowels={showVowels} onVowels={setShowVowels} />}
         footer={tab === "forms" && <TenseBar current={tense} onJump={jumpTo} />}
       >
         <ScrollView ref={scrollView} testID="card" {...scrollProps}>

@@ -111,9 +111,9 @@ test("a verb is added to the list, removed, and put back as it was", async () =>
 });
 
 test("How it's built opens the verb's lesson on this verb", async () => {
-  await renderApp("/verb/qwm-paal");
+  const app = await renderApp("/verb/qwm-paal");
   await press("link", "How it's built");
-  expect(screen).toHavePathnameWithParams("/lesson/hollow?verb=qwm-paal");
+  expect(app.getPathnameWithParams()).toBe("/lesson/hollow?verb=qwm-paal");
 });
 
 test.each([
@@ -137,7 +137,7 @@ test("a participle opens its four forms, each with its sound", async () => {
 });
 
 test("an unknown verb leads back to the dictionary", async () => {
-  await renderApp("/verb/no-such-verb");
+  const app = await renderApp("/verb/no-such-verb");
   await press("button", "Open the dictionary");
-  expect(screen).toHavePathname("/");
+  expect(app.getPathname()).toBe("/");
 });
