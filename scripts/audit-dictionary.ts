@@ -6,6 +6,8 @@ import type { Comparison } from "./audit/compare";
 import { explain } from "./audit/explanations";
 import { checkSpelling } from "./audit/hspell";
 import { readTomer, readWiktionary } from "./audit/references";
+import { measureRunningText } from "./audit/running-text";
+import { ensureData } from "./data/ensure-data";
 import { readLexicon } from "./lexicon/read-lexicon";
 
 const MUST_BE_EXPLAINED = 1000;
@@ -55,7 +57,8 @@ function printDifferences(differences: Comparison[]): void {
   if (common.length > 0) process.exitCode = 1;
 }
 
-function audit(folder: string): void {
+async function audit(folder: string): Promise<void> {
+  await ensureData();
   const entries = readLexicon();
   const reference = readWiktionary(folder);
   const { cells, missing } = compare(entries, reference, readTomer(folder));
@@ -87,8 +90,9 @@ function audit(folder: string): void {
     checked,
     98,
   );
+  console.log(measureRunningText(folder));
   console.log(`Absent: ${missing.join(", ")}`);
   printDifferences(cells.filter(({ right }) => !right));
 }
 
-program.argument("<reference folder>").action(audit).parse();
+void program.argument("<reference folder>").action(audit).parseAsync();

@@ -1,4 +1,5 @@
 /** How a form is built, for the lessons. */
+import type { Letter } from "../hebrew/letter";
 import { pointLetters } from "../hebrew/pointing";
 import { writeWord } from "../hebrew/write-word";
 import type { Role, WrittenWord } from "../hebrew/written-word";
@@ -14,10 +15,21 @@ export interface Step {
   letters: { text: string; role: Role; radical: boolean }[];
 }
 
+function sameLetter(letter: Letter, copy: Letter | undefined): boolean {
+  let key: keyof Letter;
+  for (key in letter) if (letter[key] !== copy?.[key]) return false;
+  return true;
+}
+
 /** The steps that change how a slot's main form is written. The last one is the table's form. */
 export function buildSteps(pattern: Pattern, slot: Slot): Step[] {
   const steps: Step[] = [];
+  let seen: Letter[] = [];
   mainLetters(pattern, slot, (rule, letters) => {
+    // Most rules leave a form alone, and writing a word costs far more than comparing it.
+    if (letters.length === seen.length && letters.every((one, at) => sameLetter(one, seen[at])))
+      return;
+    seen = letters.map((letter) => ({ ...letter }));
     const word = writeWord(letters);
     const pointed = pointLetters(letters);
     const shown = letters.map(({ role, radical = false }, at) => ({

@@ -66,7 +66,7 @@ export interface Derived extends WrittenWord {
   id: string;
   verbId: string;
   kind: "verbalNoun" | "participle";
-  /** `participle` is the verb's own present form; `passive` is כָּתוּב or מְדֻבָּר. */
+  /** `participle` is nearly always the present form; `passive` is כָּתוּב or מְדֻבָּר. */
   type: DerivedType;
   translation: string;
   /** A participle's four forms: m. sg., f. sg., m. pl., f. pl. A noun has only itself. */

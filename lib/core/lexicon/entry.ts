@@ -12,7 +12,8 @@ import type { Pattern } from "../conjugation/pattern";
 import { describePeculiarity } from "../conjugation/peculiarity";
 import { rootTypesOf } from "../conjugation/root-types";
 import { makeDerived, makeForm } from "../dictionary/records";
-import type { Derived, Entry, VerbForm } from "../dictionary/types";
+import { DERIVED_TYPES } from "../dictionary/types";
+import type { Derived, DerivedType, Entry, VerbForm } from "../dictionary/types";
 import { finalShape, SOUNDED_HE, withoutFinalShapes } from "../hebrew/letter";
 import { readPointed } from "../hebrew/read-pointed";
 import { stripMarks } from "../hebrew/typed-text";
@@ -29,32 +30,35 @@ function rootLetters({ root }: Pattern): string[] {
 }
 
 /** A noun that the line spells out, pointed and then in full. */
-function listedNoun(spellings: string): WrittenWord {
+function listedNoun(spellings: string): WrittenWord[] {
   const [pointed = "", plain = ""] = spellings.split(" ");
   const { text, audioKey } = writeWord(readPointed(pointed));
   const consonants = (word: string): string => stripMarks(word).replace(/[וי]/g, "");
   if (consonants(plain) !== consonants(text))
     throw new Error(`"${plain}" is not the full spelling of ${text}`);
-  return assembleWord([{ role: "stem", text, plain }], audioKey);
+  return [assembleWord([{ role: "stem", text, plain }], audioKey)];
+}
+
+/** A participle that the line spells out in its four forms. */
+function listedParticiple(spellings: string): WrittenWord[] {
+  const forms = spellings.split(" ").map((word) => writeWord(readPointed(word)));
+  if (forms.length !== 4) throw new Error("a participle has four forms");
+  return forms;
 }
 
 function derivedWords(line: LexiconLine, pattern: Pattern, table: TableCell[]): Derived[] {
-  const derived: Derived[] = [];
-  if (line.noun) {
-    const [translation = "", spellings] = line.noun.split(" = ").reverse();
-    derived.push(
-      makeDerived(line.id, "noun", translation, [
-        spellings ? listedNoun(spellings) : verbalNoun(pattern),
-      ]),
-    );
-  }
-  if (line.participle) {
-    const present = table.filter(({ cell }) => cell.startsWith("present")).map(({ main }) => main);
-    derived.push(makeDerived(line.id, "participle", line.participle, present));
-  }
-  if (line.passive)
-    derived.push(makeDerived(line.id, "passive", line.passive, passiveParticiple(pattern)));
-  return derived;
+  const regular: Record<DerivedType, () => WrittenWord[]> = {
+    noun: () => [verbalNoun(pattern)],
+    participle: () =>
+      table.filter(({ cell }) => cell.startsWith("present")).map(({ main }) => main),
+    passive: () => passiveParticiple(pattern),
+  };
+  return DERIVED_TYPES.flatMap((type) => {
+    const [translation, listed] = line[type]?.split(" = ").reverse() ?? [];
+    if (!translation) return [];
+    const read = type === "noun" ? listedNoun : listedParticiple;
+    return [makeDerived(line.id, type, translation, listed ? read(listed) : regular[type]())];
+  });
 }
 
 function tableForms(verbId: string, table: TableCell[]): VerbForm[] {

@@ -15,7 +15,7 @@ export interface VerbWords {
   words: (SlotWord | undefined)[];
 }
 
-/** Leaves out the participle that is the verb's own present tense, which its cells already cover. */
+/** Leaves out a participle that is the verb's own present tense, which its cells already cover. */
 function forEachWord(
   verbs: readonly VerbWords[],
   visit: (word: SlotWord, posting: Posting) => void,
@@ -30,7 +30,7 @@ function forEachWord(
     words.forEach((word, slot) => {
       const place = placeOf(slot);
       const type = place.kind === "derived" ? place.type : null;
-      if (!word || type === "participle") return;
+      if (!word || (type === "participle" && inTables.has(word.text))) return;
       const repeated = type === "passive" && inTables.has(word.text);
       visit(word, { verb, detail: slot + (repeated ? IN_ANOTHER_TABLE : 0) });
     });
