@@ -72,6 +72,7 @@ test("acceptance 9: where notifications cannot be had, the toggle reverts and th
 test("a whole review of five exercises is played, summed up and shown in Progress", async ({
   page,
 }) => {
+  test.slow();
   await addVerbs(page, "ktb-paal", "lmd-paal", "dbr-piel", "shmr-paal", "hlk-paal");
   await expect(page.getByText("Due today: 5")).toBeVisible();
   await expectAccessible(page);

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 const CHANNEL_ID = "reminders";
 
-export const REMINDERS_AVAILABLE: boolean = true;
+export const REMINDERS_AVAILABLE = true;
 
 export interface ReminderText {
   /** What Android's settings call these notifications. */

@@ -17,7 +17,7 @@ function* verbIdGroups({ dictionary, items }: Material, { verb }: Target): Gener
   yield dictionary.listVerbIds();
 }
 
-/** Other verbs come in the target's own cell where they have it, so only the verb tells. */
+/** Other verbs come in the target's own cell, so that the kind of form gives nothing away. */
 function* candidates(
   material: Material,
   exercise: ChoiceExercise,
@@ -30,7 +30,7 @@ function* candidates(
       const verb = dictionary.getVerb(id);
       if (!verb || (verb.style === "vulgar" && !items.has(id))) continue;
       const words = targetsOf(dictionary, verb);
-      const word = words.find(({ cell }) => cell === target.cell) ?? words[0];
+      const word = exercise === "heRu" ? words[0] : words.find(({ cell }) => cell === target.cell);
       if (word) yield word;
     }
   }

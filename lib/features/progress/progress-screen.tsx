@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useIsFocused } from "expo-router";
+import { memo, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -7,18 +8,23 @@ import { Screen } from "@/lib/components/screen";
 import { Divider, SectionHeading } from "@/lib/components/section";
 import { useNow } from "@/lib/components/use-now";
 import { turnsOf } from "@/lib/core/scheduling/queue";
+import type { StudyItem } from "@/lib/core/user-data/study-item";
 import { useStudyList } from "@/lib/stores/study-list";
 import { SPACE } from "@/lib/theme/metrics";
 import { ExerciseStatistics } from "./exercise-statistics";
 import { StudyRow } from "./study-row";
-import { useStatistics } from "./use-statistics";
+import { useStatistics, type Statistics } from "./use-statistics";
 import { VerbStatistics } from "./verb-statistics";
 
-export function ProgressScreen(): ReactElement {
+interface ReportProps {
+  items: ReadonlyMap<string, StudyItem>;
+  statistics: Statistics | null;
+  now: Date;
+  focused: boolean;
+}
+
+function Report({ items, statistics, now }: ReportProps): ReactElement {
   const { t } = useTranslation("progress");
-  const now = useNow();
-  const items = useStudyList((list) => list.items);
-  const statistics = useStatistics();
   const turns = useMemo(() => turnsOf(items.values(), now), [items, now]);
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = openId === null ? undefined : items.get(openId);
@@ -64,6 +70,17 @@ export function ProgressScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+/** Behind a session, drawing it again would double the cost of each answer. */
+const ReportWhileFocused = memo(Report, (_, next) => !next.focused);
+
+export function ProgressScreen(): ReactElement {
+  const items = useStudyList((list) => list.items);
+  const statistics = useStatistics();
+  const now = useNow();
+  const focused = useIsFocused();
+  return <ReportWhileFocused items={items} statistics={statistics} now={now} focused={focused} />;
 }
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.sm } });

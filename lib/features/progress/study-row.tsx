@@ -43,7 +43,12 @@ function Row({ item, dueAt, count, now, first, last, onOpen }: StudyRowProps): R
   const theme = useTheme();
   const { verbId, state, intervalDays } = item;
   const verb = useMemo(() => dictionary.getVerb(verbId), [verbId]);
-  const due = dayLabel(study, new Date(dueAt), now);
+  // A new verb is never overdue.
+  const due = dayLabel(
+    study,
+    new Date(state === "new" ? Math.max(dueAt, now.getTime()) : dueAt),
+    now,
+  );
   const figures = [
     ...(intervalDays > 0 ? [t("row.interval", { value: intervalLabel(t, intervalDays) })] : []),
     ...(count?.attempts ? [t("row.accuracy", { value: accuracyLabel(count) })] : []),

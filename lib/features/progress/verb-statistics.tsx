@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -33,11 +32,6 @@ export function VerbStatistics({ item, count, now, onClose }: VerbStatisticsProp
     removeWithUndo(id);
   }
 
-  function openCard(): void {
-    onClose();
-    router.navigate({ pathname: "/verb/[id]", params: { id } });
-  }
-
   return (
     <Dialog
       visible
@@ -46,7 +40,6 @@ export function VerbStatistics({ item, count, now, onClose }: VerbStatisticsProp
       onClose={onClose}
       actions={[
         { title: t("verb.remove"), tone: "danger", onPress: remove },
-        { title: t("verb.card"), onPress: openCard },
         { title: common("close"), onPress: onClose },
       ]}
     >

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { Dialog } from "@/lib/components/dialog";
 import { atTime } from "@/lib/core/scheduling/reminder-times";
+import { logError } from "@/lib/device/log";
 import { timeLabel } from "@/lib/i18n/date-labels";
 import { useTheme } from "@/lib/stores/settings";
 
@@ -23,6 +24,10 @@ function AndroidTimePicker({ time, onDone }: TimePickerProps): ReactElement {
   const [handlers] = useState(() => ({
     onValueChange: (_: unknown, date: Date) => onDone(timeLabel(date)),
     onDismiss: () => onDone(null),
+    onError: (error: Error) => {
+      logError("Time picker", error);
+      onDone(null);
+    },
   }));
   return <DateTimePicker mode="time" is24Hour value={atTime(PLAIN_DAY, time)} {...handlers} />;
 }

@@ -12,7 +12,7 @@ import { glossOf } from "@/lib/core/exercises/targets";
 import { useSettings, useTheme } from "@/lib/stores/settings";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { GradePicker } from "./grade-picker";
-import { targetLabel } from "./labels";
+import { formLabel } from "./labels";
 import { goToNextQuestion } from "./session-store";
 import { VERDICT_LOOKS } from "./verdict-looks";
 
@@ -59,7 +59,7 @@ export function Feedback({ result }: { result: Result }): ReactElement {
         </View>
         <MixedText variant="label">{glossOf(verb)}</MixedText>
         <Text variant="caption" tone="muted">
-          {`${targetLabel(grammar, question.target)} · ${grammar(`binyan.${verb.binyan}`)}`}
+          {`${formLabel(grammar, question.target)} · ${grammar(`binyan.${verb.binyan}`)}`}
         </Text>
       </ScrollView>
       {attempt.grade && <GradePicker grade={attempt.grade} />}
