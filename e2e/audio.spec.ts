@@ -51,7 +51,7 @@ async function setPackAddress(page: Page, address: string) {
   await page.route("**/_expo/static/js/web/*.js", async (route) => {
     const response = await route.fetch();
     const body = (await response.text())
-      .replace(/,?\\?"audioPackUrl\\?":\\?"[^"]*"/g, "")
+      .replace(/"audioPackUrl(?=\\?":)/g, '"replacedUrl')
       .replace(/(\\?")extra\1:\{/g, `$&$1audioPackUrl$1:$1${address}$1,`);
     await route.fulfill({ response, body });
   });

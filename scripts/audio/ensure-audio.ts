@@ -17,7 +17,6 @@ const GRACE_MS = 10 * 60_000;
 const INPUT_FILES = [
   ...VOICE_FILES,
   "lib/core/audio/clip-index.ts",
-  "lib/core/dictionary/packed.ts",
   "scripts/audio/audio-keys.ts",
   "scripts/audio/ensure-audio.ts",
   "scripts/audio/write-pack.ts",

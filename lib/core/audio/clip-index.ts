@@ -1,6 +1,7 @@
-/** Finds a clip among shards: files that hold MP3 clips end to end, in the order of their keys. */
-import { indexOfString, numberAt, packStarts, packStrings } from "../dictionary/packed";
-import type { Numbers, Strings } from "../dictionary/packed";
+/**
+ * Finds a clip among shards: files that hold MP3 clips end to end, in the order of their keys.
+ * A downloaded index outlives the app's release, so it shares no encoding with the dictionary.
+ */
 
 export interface Clip {
   /** A word's `audioKey`. */
@@ -13,13 +14,15 @@ export interface PackFile {
   size: number;
 }
 
+export interface Shard extends PackFile {
+  lastKey: string;
+  /** A space, the key, a colon and the size for each clip: ` b'a:1985 b'o:1776`. Quick to load. */
+  clips: string;
+}
+
 /** It names each clip by its sound, so it stays true whatever happens to the dictionary. */
 export interface ClipIndex {
-  /** Sorted. */
-  keys: Strings;
-  /** Where each clip would begin if the shards were joined, and then where the last one ends. */
-  starts: Numbers;
-  shards: PackFile[];
+  shards: Shard[];
 }
 
 export interface ClipPlace {
@@ -28,18 +31,22 @@ export interface ClipPlace {
   size: number;
 }
 
-export function isIndexed(index: ClipIndex, key: string): boolean {
-  return indexOfString(index.keys, key) >= 0;
+function shardFor({ shards }: ClipIndex, key: string): Shard | undefined {
+  return shards.find(({ lastKey }) => key <= lastKey);
 }
 
-export function locateClip({ keys, starts, shards }: ClipIndex, key: string): ClipPlace | null {
-  const clip = indexOfString(keys, key);
-  if (clip < 0) return null;
-  let offset = numberAt(starts, clip);
-  const size = numberAt(starts, clip + 1) - offset;
-  for (const shard of shards) {
-    if (offset < shard.size) return { shard: shard.name, offset, size };
-    offset -= shard.size;
+export function isIndexed(index: ClipIndex, key: string): boolean {
+  return shardFor(index, key)?.clips.includes(` ${key}:`) ?? false;
+}
+
+export function locateClip(index: ClipIndex, key: string): ClipPlace | null {
+  const shard = shardFor(index, key);
+  if (!shard) return null;
+  let offset = 0;
+  for (const entry of shard.clips.slice(1).split(" ")) {
+    const [entryKey, size] = entry.split(":");
+    if (entryKey === key) return { shard: shard.name, offset, size: Number(size) };
+    offset += Number(size);
   }
   return null;
 }
@@ -50,21 +57,23 @@ export function packClips(
   maxShardSize: number,
   writeShard: (parts: Uint8Array[]) => string,
 ): ClipIndex {
-  const sorted = [...clips].sort((a, b) => (a.key < b.key ? -1 : 1));
-  const groups: { parts: Uint8Array[]; size: number }[] = [];
-  for (const { bytes } of sorted) {
+  const groups: { members: Clip[]; size: number }[] = [];
+  for (const clip of [...clips].sort((a, b) => (a.key < b.key ? -1 : 1))) {
     const last = groups.at(-1);
-    if (last && last.size + bytes.length <= maxShardSize) {
-      last.parts.push(bytes);
-      last.size += bytes.length;
+    if (last && last.size + clip.bytes.length <= maxShardSize) {
+      last.members.push(clip);
+      last.size += clip.bytes.length;
     } else {
-      groups.push({ parts: [bytes], size: bytes.length });
+      groups.push({ members: [clip], size: clip.bytes.length });
     }
   }
   return {
-    keys: packStrings(sorted.map(({ key }) => key)),
-    starts: packStarts(sorted.map(({ bytes }) => bytes)),
-    shards: groups.map(({ parts, size }) => ({ name: writeShard(parts), size })),
+    shards: groups.map(({ members, size }) => ({
+      name: writeShard(members.map(({ bytes }) => bytes)),
+      size,
+      lastKey: members.at(-1)?.key ?? "",
+      clips: members.map(({ key, bytes }) => ` ${key}:${bytes.length}`).join(""),
+    })),
   };
 }
 

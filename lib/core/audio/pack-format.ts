@@ -21,7 +21,6 @@ const fileSchema = z.object({
   name: z.string().regex(CHECKSUM_NAME),
   size: z.int().positive().max(MAX_FILE_SIZE),
 });
-const numbersSchema = z.object({ width: z.int().positive(), digits: z.string() });
 
 export const manifestSchema = z.object({
   format: z.string(),
@@ -35,9 +34,7 @@ export type Manifest = z.infer<typeof manifestSchema>;
 export const packIndexSchema = z.object({
   format: z.literal(PACK_FORMAT),
   dictionaryVersion: z.string(),
-  keys: z.object({ text: z.string(), starts: numbersSchema }),
-  starts: numbersSchema,
-  shards: z.array(fileSchema),
+  shards: z.array(fileSchema.extend({ lastKey: z.string(), clips: z.string() })),
 });
 export type PackIndex = z.infer<typeof packIndexSchema>;
 
