@@ -21,9 +21,16 @@ async function nameChannel(name: string): Promise<void> {
   });
 }
 
+/** Android lets the user switch off one channel, and leave the app's permission as it is. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== "android") return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 /** On Android, `granted` stays true after notifications are switched off; `status` does not. */
-function allows({ status }: Notifications.NotificationPermissionsStatus): boolean {
-  return status === Notifications.PermissionStatus.GRANTED;
+async function allows({ status }: Notifications.NotificationPermissionsStatus): Promise<boolean> {
+  return status === Notifications.PermissionStatus.GRANTED && !(await isChannelOff());
 }
 
 export async function hasReminderPermission(): Promise<boolean> {

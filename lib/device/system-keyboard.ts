@@ -6,6 +6,9 @@ const EVENTS =
     ? ({ show: "keyboardWillShow", hide: "keyboardWillHide" } as const)
     : ({ show: "keyboardDidShow", hide: "keyboardDidHide" } as const);
 
+/** For a field that asks for no keyboard, iOS shows an empty one, which covers no home bar. */
+const MIN_HEIGHT = 40;
+
 // `Keyboard.isVisible()` changes only after iOS's animation, too late to lay out along with it.
 let isOpen = false;
 const listeners = new Set<() => void>();
@@ -15,7 +18,7 @@ function announce(open: boolean): void {
   listeners.forEach((listener) => listener());
 }
 
-Keyboard.addListener(EVENTS.show, () => announce(true));
+Keyboard.addListener(EVENTS.show, (event) => announce(event.endCoordinates.height >= MIN_HEIGHT));
 Keyboard.addListener(EVENTS.hide, () => announce(false));
 
 function subscribe(listener: () => void): () => void {

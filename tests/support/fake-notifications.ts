@@ -5,6 +5,8 @@ function defaults() {
   return {
     /** What the user answers, or has set in the phone's settings. */
     permission: "granted" as "granted" | "denied",
+    /** The user has switched off the reminders' channel in Android's settings. */
+    channelOff: false,
     scheduled: [] as { at: Date; title: string }[],
     /** Makes scheduling fail. */
     broken: false,
@@ -28,12 +30,14 @@ export function tapReminder() {
 const permission = () => Promise.resolve({ status: notifications.permission });
 
 export const fakeNotifications = {
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   PermissionStatus: { GRANTED: "granted" },
   SchedulableTriggerInputTypes: { DATE: "date" },
   getPermissionsAsync: permission,
   requestPermissionsAsync: permission,
   setNotificationChannelAsync: () => Promise.resolve(null),
+  getNotificationChannelAsync: () =>
+    Promise.resolve({ importance: notifications.channelOff ? 2 : 5 }),
   cancelAllScheduledNotificationsAsync() {
     notifications.scheduled = [];
     return Promise.resolve();

@@ -20,7 +20,7 @@ export const packFolder: PackFolder = {
       draft.write(bytes);
       draft.rename(name);
     } catch (error) {
-      draft.delete();
+      if (draft.exists) draft.delete();
       throw error;
     }
   },

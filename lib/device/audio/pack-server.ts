@@ -22,6 +22,14 @@ async function readBody(
   return received === maxSize ? bytes : bytes.slice(0, received);
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => {
+    const fail = (): void => reject(new Error("Aborted"));
+    if (signal.aborted) fail();
+    signal.addEventListener("abort", fail);
+  });
+}
+
 async function get(url: string, transfer: Transfer): Promise<Uint8Array<ArrayBuffer>> {
   const request = new AbortController();
   const abort = (): void => request.abort();
@@ -35,11 +43,13 @@ async function get(url: string, transfer: Transfer): Promise<Uint8Array<ArrayBuf
       cache: "no-store",
     });
     if (!response.ok || !response.body) throw new PackError("refused", response.status);
-    return await readBody(response.body, transfer.maxSize, (received) => {
+    const reading = readBody(response.body, transfer.maxSize, (received) => {
       clearTimeout(stall);
       stall = setTimeout(abort, STALL_MS);
       transfer.onProgress?.(received);
     });
+    // On iOS, a body that fails before its first read never ends, and no longer heeds the signal.
+    return await Promise.race([reading, rejectOnAbort(request.signal)]);
   } catch (error) {
     abort();
     throw error instanceof PackError ? error : new PackError("unreachable", error);

@@ -3,6 +3,8 @@ import { Platform } from "react-native";
 import { createClipSource, type ClipSource } from "./clip-files";
 
 const WEB_LOAD_MS = 1000;
+/** Wireless headphones are still playing the last sound when the player reports the end. */
+const LINGER_MS = 1000;
 
 let modeIsSet = false;
 
@@ -28,26 +30,33 @@ function stop(player: AudioPlayer, source: ClipSource): void {
   setTimeout(() => dispose(player, source), WEB_LOAD_MS);
 }
 
-/**
- * Resolves when the clip has finished or been stopped, and rejects if it fails. `signal` stops it
- * and frees the player, so it has to fire before the next clip starts.
- */
+/** Resolves when the clip has finished or `signal` has stopped it, and rejects if it fails. */
 export async function playClip(bytes: Uint8Array<ArrayBuffer>, signal: AbortSignal): Promise<void> {
   await prepareSound();
   if (signal.aborted) return;
   const source = createClipSource(bytes);
   // Otherwise iOS closes the session just after a clip ends, which cuts off the next one.
   const player = createAudioPlayer({ uri: source.uri }, { keepAudioSessionActive: true });
+  let events: { remove: () => void } | undefined;
+  let linger: ReturnType<typeof setTimeout> | undefined;
+
+  // On Android a finished player keeps its media session, and with it the headphones' buttons.
+  function free(): void {
+    clearTimeout(linger);
+    signal.removeEventListener("abort", free);
+    events?.remove();
+    stop(player, source);
+  }
+
+  signal.addEventListener("abort", free);
   await new Promise<void>((resolve, reject) => {
-    const events = player.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
+    events = player.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
       if (error) reject(new Error(error));
       else if (didJustFinish) resolve();
     });
-    signal.addEventListener("abort", () => {
-      resolve();
-      events.remove();
-      stop(player, source);
-    });
+    signal.addEventListener("abort", () => resolve());
     player.play();
+  }).finally(() => {
+    if (!signal.aborted) linger = setTimeout(free, LINGER_MS);
   });
 }

@@ -2,8 +2,8 @@ import * as Speech from "expo-speech";
 import { Platform } from "react-native";
 import { prepareSound } from "./player";
 
-/** A browser with no voices never answers. */
-const VOICES_TIMEOUT_MS = 2000;
+/** A browser with no voices never answers. Android first has to start its speech engine. */
+const VOICES_TIMEOUT_MS = Platform.OS === "web" ? 2000 : 8000;
 
 /** A voice that needs the network would send the word to its maker. */
 function staysOnDevice(voice: Speech.Voice): boolean {
