@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
+import { execSync } from "node:child_process";
+import { readdirSync } from "node:fs";
 import { dictionary } from "@/lib/device/bundled-dictionary";
-import { packKeys } from "@/scripts/audio/audio-keys";
-import { createVoice } from "@/scripts/audio/voice";
-import { writePack } from "@/scripts/audio/write-pack";
+import { FULLY_BUNDLED_VERBS, packKeys } from "@/scripts/audio/audio-keys";
 import { WEB_URL } from "@/scripts/export-paths";
 import { startPackHost } from "@/tests/support/pack-host";
 import { currentScreen, expect, expectAccessible, openApp, openTab, test } from "./helpers";
@@ -10,17 +10,24 @@ import { currentScreen, expect, expectAccessible, openApp, openTab, test } from 
 declare global {
   interface Window {
     clips: HTMLMediaElement[];
+    /** Read at once, since the app frees a clip soon after its end. */
+    clipBytes: Promise<ArrayBuffer>[];
   }
 }
 
 const COMMON_VERB = dictionary.search("לכתוב").idAt(0);
-const notBundled = packKeys(dictionary);
-const [RARE_FORM] = dictionary
+/** Enough for a pack of two shards. */
+const PACK_VERBS = FULLY_BUNDLED_VERBS + 20;
+const packed = packKeys(dictionary, PACK_VERBS);
+/** In the order of the pack, so the first and the last lie in different shards. */
+const RARE_FORMS = dictionary
   .listVerbIds()
-  .slice(-20)
+  .slice(FULLY_BUNDLED_VERBS, PACK_VERBS)
   .flatMap((id) => dictionary.getForms(id))
-  .filter(({ tense, audioKey }) => tense === "present" && notBundled.has(audioKey));
-if (!RARE_FORM) throw new Error("The rarest verbs have no form outside the bundled clips");
+  .filter(({ variant, audioKey }) => !variant && packed.has(audioKey))
+  .sort((a, b) => (a.audioKey < b.audioKey ? -1 : 1));
+const [RARE_FORM, LAST_RARE_FORM] = [RARE_FORMS[0], RARE_FORMS.at(-1)];
+if (!RARE_FORM || !LAST_RARE_FORM) throw new Error("These verbs have only bundled clips");
 
 function speaker(page: Page, word: string) {
   const name = new RegExp(`^${word.normalize()},`);
@@ -31,7 +38,7 @@ function speaker(page: Page, word: string) {
 async function expectHeard(page: Page, index = 0) {
   await page.waitForFunction((at) => window.clips[at]?.ended, index);
   const { seconds, peak, rms } = await page.evaluate(async (at) => {
-    const bytes = await (await fetch(window.clips[at]?.src ?? "")).arrayBuffer();
+    const bytes = await window.clipBytes[at]!;
     const sound = await new AudioContext().decodeAudioData(bytes);
     const samples = sound.getChannelData(0);
     return {
@@ -60,10 +67,12 @@ async function setPackAddress(page: Page, address: string) {
 test.beforeEach(({ page }) =>
   page.addInitScript(() => {
     window.clips = [];
+    window.clipBytes = [];
     window.Audio = new Proxy(Audio, {
       construct(Real, [source]: [string]) {
         const clip = new Real(source);
         window.clips.push(clip);
+        window.clipBytes.push(fetch(source).then((response) => response.arrayBuffer()));
         return clip;
       },
     });
@@ -106,18 +115,19 @@ test("a new tap stops the last clip", async ({ page }) => {
   await page.waitForFunction(() => window.clips[0]?.paused);
 });
 
-test("a downloaded pack plays offline after a restart, and can be deleted", async ({
+test("a pack from the real build plays offline after a restart, and can be deleted", async ({
   page,
   context,
 }) => {
+  test.slow();
   const host = await startPackHost();
   try {
-    const clip = { key: RARE_FORM.audioKey, bytes: (await createVoice())(RARE_FORM.audioKey) };
-    writePack(host.folder, [clip], dictionary.version);
+    execSync(`npm run -s build:audio-pack -- "${host.folder}" --verbs ${PACK_VERBS}`);
+    expect(readdirSync(host.folder).filter((name) => name.endsWith(".mp3"))[1]).toBeDefined();
     await setPackAddress(page, host.url);
     await openApp(page, "/settings");
     await page.getByRole("button", { name: "Download the audio pack" }).click();
-    await expect(page.getByRole("dialog")).toContainText(/1\sMB/);
+    await expect(page.getByRole("dialog")).toContainText(/\d\sMB/);
     await page.getByRole("button", { name: "Download", exact: true }).click();
     await expect(page.getByText("Downloaded. It works offline.")).toBeVisible();
     await expectAccessible(page);
@@ -125,12 +135,15 @@ test("a downloaded pack plays offline after a restart, and can be deleted", asyn
     host.close();
   }
 
-  await openApp(page, `/verb/${RARE_FORM.verbId}`);
-  await context.setOffline(true);
-  await speaker(page, RARE_FORM.text).click();
-  await expectHeard(page);
+  for (const { verbId, text } of [RARE_FORM, LAST_RARE_FORM]) {
+    await openApp(page, `/verb/${verbId}`);
+    await expect(speaker(page, text)).toBeVisible();
+    await context.setOffline(true);
+    await speaker(page, text).click();
+    await expectHeard(page);
+    await context.setOffline(false);
+  }
 
-  await context.setOffline(false);
   await openApp(page, "/settings");
   await page.getByRole("button", { name: "Delete the audio pack" }).click();
   await page.getByRole("button", { name: "Delete", exact: true }).click();

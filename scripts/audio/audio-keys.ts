@@ -1,7 +1,7 @@
 /** Which sounds ship with the app, and which go into the optional pack. */
 import type { Dictionary } from "@/lib/core/dictionary/dictionary";
 
-const FULLY_BUNDLED_VERBS = 250;
+export const FULLY_BUNDLED_VERBS = 250;
 
 function keysOfForms(dictionary: Dictionary, id: string): string[] {
   const derived = dictionary.getRelated(id).derived.flatMap(({ forms }) => forms);
@@ -17,8 +17,10 @@ export function bundledKeys(dictionary: Dictionary): Set<string> {
   ]);
 }
 
-export function packKeys(dictionary: Dictionary): Set<string> {
+/** All that is not bundled, of every verb or of the `verbs` commonest. */
+export function packKeys(dictionary: Dictionary, verbs = Infinity): Set<string> {
   const bundled = bundledKeys(dictionary);
-  const all = dictionary.listVerbIds().flatMap((id) => keysOfForms(dictionary, id));
+  const ids = dictionary.listVerbIds().slice(0, verbs);
+  const all = ids.flatMap((id) => keysOfForms(dictionary, id));
   return new Set(all.filter((key) => !bundled.has(key)));
 }
