@@ -1,5 +1,6 @@
 import "tsx/cjs";
 import type { ConfigContext, ExpoConfig } from "expo/config";
+import { withLeftToRight } from "./plugins/left-to-right";
 import { withoutCloudBackup } from "./plugins/no-cloud-backup";
 import { withoutPush } from "./plugins/no-push";
 import { withStorageLimit } from "./plugins/storage-limit";
@@ -23,5 +24,5 @@ export default function configure({ config }: ConfigContext): ExpoConfig {
     },
     extra: { ...base.extra, ...(audioPackUrl ? { audioPackUrl } : {}) },
   };
-  return withoutCloudBackup(withStorageLimit(withoutPush(app)));
+  return withoutCloudBackup(withLeftToRight(withStorageLimit(withoutPush(app))));
 }

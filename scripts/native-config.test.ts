@@ -45,7 +45,7 @@ describe("Android", () => {
       .sort();
   }
 
-  it("asks only for the network, sound and vibration", () => {
+  it("itself asks only for the network, sound and vibration", () => {
     expect(permissions("asked")).toEqual(["INTERNET", "MODIFY_AUDIO_SETTINGS", "VIBRATE"]);
   });
 
@@ -60,6 +60,21 @@ describe("Android", () => {
     expect(manifest()).not.toContain("<service");
     expect(manifest()).toContain('"expo.modules.updates.ENABLED" android:value="false"');
   });
+
+  it("keeps the learner's data out of a transfer to a new phone", () => {
+    expect(manifest()).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    expect(generated("android/app/src/main/res/xml", "data_extraction_rules.xml")).toMatch(
+      /<device-transfer>.*<exclude domain="database" path="\." \/>.*<\/device-transfer>/s,
+    );
+  });
+
+  it("is never mirrored", () => {
+    expect(manifest()).toContain('android:supportsRtl="false"');
+  });
+
+  it("raises the limit of its storage", () => {
+    expect(generated("android", "gradle.properties")).toContain("AsyncStorage_db_size_in_MB=200");
+  });
 });
 
 describe("iOS", () => {
@@ -67,6 +82,11 @@ describe("iOS", () => {
 
   it("asks for no microphone or other protected data, and runs nothing in the background", () => {
     expect(plist()).not.toMatch(/UsageDescription|UIBackgroundModes/);
+  });
+
+  it("shows the system's sheets and menus in Russian or English, and is never mirrored", () => {
+    expect(plist()).toMatch(/CFBundleLocalizations<\/key>\s*<array>\s*<string>ru<.*\s*<string>en</);
+    expect(plist()).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
   });
 
   it("has no push or iCloud entitlement", () => {
