@@ -59,7 +59,7 @@ const featureRules = FEATURES.map((feature) =>
   ),
 );
 
-/** Jest and Chromium have all of these, so only the linter can catch them. */
+/** Jest and Chromium have all of these. `lib` in tsconfig.source.json keeps out what is newer. */
 const MISSING_FROM_HERMES = [
   { property: "toSorted" },
   { property: "isWellFormed" },
@@ -68,14 +68,22 @@ const MISSING_FROM_HERMES = [
   { property: "isSupersetOf" },
   { property: "isDisjointFrom" },
   { property: "symmetricDifference" },
+  { property: "throwIfAborted" },
+  { property: "formatRange" },
   { object: "Array", property: "fromAsync" },
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
   { object: "Iterator" },
+  { object: "Intl", property: "Locale" },
   ...["Segmenter", "ListFormat", "RelativeTimeFormat", "DisplayNames", "DurationFormat"].map(
     (property) => ({ object: "Intl", property }),
   ),
 ].map((entry) => ({ ...entry, message: "Hermes, the phone's engine, lacks it." }));
+
+const BROWSER_GLOBALS = [
+  ...["document", "window", "navigator", "location", "history", "matchMedia"],
+  ...["localStorage", "sessionStorage", "indexedDB", "caches", "crypto", "Audio"],
+].map((name) => ({ name, message: "A phone lacks it: use a `.web.ts` twin." }));
 
 export default defineConfig(
   globalIgnores([
@@ -127,6 +135,16 @@ export default defineConfig(
         { object: "Alert", message: "It does nothing on the web: use a dialog or a toast." },
       ],
     },
+  },
+  {
+    files: ["{app,lib}/**/*.{ts,tsx}"],
+    ignores: [
+      ...TEST_FILES,
+      "**/*.web.{ts,tsx}",
+      "lib/device/download-file.ts",
+      "lib/i18n/i18n.ts",
+    ],
+    rules: { "no-restricted-globals": ["error", ...BROWSER_GLOBALS] },
   },
   restrictImports(["{app,lib}/**"], []),
   layerRules,
