@@ -1,5 +1,6 @@
 import { useScrollToTop } from "expo-router";
 import { memo, useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, VirtualizedList } from "react-native";
 import { useTextRoom } from "@/lib/components/text-room";
 import { verbRowHeight } from "@/lib/components/verb-row";
@@ -17,6 +18,8 @@ export const ResultList = memo(function ResultList({
   result,
   browsing,
 }: ResultListProps): ReactElement {
+  const { t } = useTranslation("dictionary");
+  const { t: grammar } = useTranslation("grammar");
   const list = useRef<VirtualizedList<number>>(null);
   useScrollToTop(list);
   const { fontScale, cramped } = useTextRoom();
@@ -29,14 +32,19 @@ export const ResultList = memo(function ResultList({
       getItemCount={() => result.count}
       getItem={(_, index) => index}
       keyExtractor={(index) => result.idAt(index)}
-      renderItem={({ index }) => <ResultRow row={result.rowAt(index)} height={height} />}
+      renderItem={({ index }) => (
+        <ResultRow row={result.rowAt(index)} height={height} t={t} grammar={grammar} />
+      )}
       getItemLayout={
         height === undefined
           ? undefined
           : (_, index) => ({ index, length: height, offset: height * index })
       }
       initialNumToRender={browsing ? 12 : 8}
-      windowSize={browsing ? 7 : 5}
+      windowSize={browsing ? 7 : 3}
+      // A keystroke or a frame waits for the batch that is being drawn.
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={browsing ? 16 : 50}
       keyboardShouldPersistTaps="handled"
       // Not `keyboardDismissMode`, which on the web takes the focus away at any scroll.
       onScrollBeginDrag={() => Keyboard.dismiss()}

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { MixedText } from "@/lib/components/mixed-text";
 import { VerbRow } from "@/lib/components/verb-row";
@@ -19,11 +19,17 @@ interface ResultRowProps {
   row: SearchRow;
   /** Without it the row is as tall as its text. */
   height: number | undefined;
+  /** The list's own, since `useTranslation` is too slow to call in every row. */
+  t: TFunction<"dictionary">;
+  grammar: TFunction<"grammar">;
 }
 
-export const ResultRow = memo(function ResultRow({ row, height }: ResultRowProps): ReactElement {
-  const { t } = useTranslation("dictionary");
-  const { t: grammar } = useTranslation("grammar");
+export const ResultRow = memo(function ResultRow({
+  row,
+  height,
+  t,
+  grammar,
+}: ResultRowProps): ReactElement {
   const theme = useTheme();
   const showVowels = useSettings((settings) => settings.showVowels);
   return (

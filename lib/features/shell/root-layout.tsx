@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { AppState } from "react-native";
 import { ErrorBoundary } from "@/lib/components/error-boundary";
 import { loadFonts } from "@/lib/components/fonts";
+import { preloadDictionary } from "@/lib/device/bundled-dictionary";
 import { watchAudioPack } from "@/lib/stores/audio-pack";
 import { loadUserData } from "@/lib/stores/load-user-data";
 import { watchNetwork } from "@/lib/stores/network";
@@ -23,6 +24,7 @@ function App(): ReactElement {
 
   useEffect(() => watchNetwork(), []);
   useEffect(() => watchAudioPack(), []);
+  useEffect(() => preloadDictionary(), []);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", () => void userStorage.flush());

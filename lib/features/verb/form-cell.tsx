@@ -1,5 +1,5 @@
-import { use, type ReactElement, type Ref } from "react";
-import { useTranslation } from "react-i18next";
+import type { TFunction } from "i18next";
+import { use, useMemo, type ReactElement, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { HebrewText } from "@/lib/components/hebrew-text";
 import { Text } from "@/lib/components/text";
@@ -21,23 +21,49 @@ const PERSONS_OF_PRESENT: Partial<Record<Cell, Cell[]>> = {
 
 const VARIANT_SIZE = 21;
 
+function HebrewPronouns({ cell }: { cell: Cell }): ReactElement {
+  const showVowels = use(ShowVowelsContext);
+  const persons = PERSONS_OF_PRESENT[cell] ?? [cell];
+  return (
+    <HebrewText size={15} tone="muted" style={styles.hebrewPronoun}>
+      {persons.map((person) => hebrewPronoun(person, showVowels)).join(", ")}
+    </HebrewText>
+  );
+}
+
 interface FormCellProps {
   entry: TableEntry;
   fontSize: number;
   /** It is the form that was searched for. */
   marked: boolean;
+  /** The table's own, since `useTranslation` is too slow to call in every cell. */
+  t: TFunction<"verb">;
+  grammar: TFunction<"grammar">;
   ref?: Ref<View>;
 }
 
-export function FormCell({ entry, fontSize, marked, ref }: FormCellProps): ReactElement {
-  const { t } = useTranslation("verb");
-  const { t: grammar } = useTranslation("grammar");
+export function FormCell({
+  entry,
+  fontSize,
+  marked,
+  t,
+  grammar,
+  ref,
+}: FormCellProps): ReactElement {
   const showVowels = use(ShowVowelsContext);
   const { cell, main } = entry;
-  const name = cellLabel(grammar, cell);
+  const name = useMemo(() => cellLabel(grammar, cell), [grammar, cell]);
+  const pronouns = useMemo(
+    () => (
+      <View style={!(cell in PERSONS_OF_PRESENT) && styles.pronouns}>
+        <Text variant="caption">{pronounLabel(grammar, cell)}</Text>
+        <HebrewPronouns cell={cell} />
+      </View>
+    ),
+    [grammar, cell],
+  );
   const variant = shownVariant(entry, showVowels);
   const variantLabel = variant?.variantLabel ?? "alternative";
-  const persons = PERSONS_OF_PRESENT[cell];
   return (
     <View ref={ref} testID={cell} collapsable={false} style={styles.cell}>
       {marked && <MarkedFrame />}
@@ -47,12 +73,7 @@ export function FormCell({ entry, fontSize, marked, ref }: FormCellProps): React
         description={marked ? `${name}, ${t("found")}` : name}
         style={[!variant && styles.alone, cell === "past.3p" && styles.shared]}
       >
-        <View style={!persons && styles.pronouns}>
-          <Text variant="caption">{pronounLabel(grammar, cell)}</Text>
-          <HebrewText size={15} tone="muted" style={styles.hebrewPronoun}>
-            {(persons ?? [cell]).map((person) => hebrewPronoun(person, showVowels)).join(", ")}
-          </HebrewText>
-        </View>
+        {pronouns}
       </WordCell>
       {variant && (
         <WordCell

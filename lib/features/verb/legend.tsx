@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MixedText } from "@/lib/components/mixed-text";
@@ -31,7 +31,7 @@ export function ColourKey(): ReactElement {
   );
 }
 
-export function Legend({ hasInfix }: { hasInfix: boolean }): ReactElement {
+export const Legend = memo(function Legend({ hasInfix }: { hasInfix: boolean }): ReactElement {
   const { t } = useTranslation("verb");
   const notes = [
     ...(hasInfix ? ["infix" as const] : []),
@@ -51,7 +51,7 @@ export function Legend({ hasInfix }: { hasInfix: boolean }): ReactElement {
       </View>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   key: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },

@@ -48,6 +48,8 @@ export const TenseTable = memo(function TenseTable({
         entry={entry}
         fontSize={layout.fontSize}
         marked={markedCells.includes(entry.cell)}
+        t={t}
+        grammar={grammar}
       />
     );
   }

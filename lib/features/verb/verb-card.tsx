@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Screen } from "@/lib/components/screen";
@@ -23,12 +23,8 @@ export function VerbCard({ verb, target }: { verb: Verb; target: CardTarget }): 
   const [showVowels, setShowVowels] = useState(() => useSettings.getState().showVowels);
   const [tab, setTab] = useState<(typeof TABS)[number]>(target.derived ? "related" : "forms");
   const { scrollView, scrollProps, anchor, tense, jumpTo, pastHeadword } = useCardScroll();
-  // A card that opens at a cell needs all its tables at once, to scroll there.
-  const complete = useDeferredValue(true, target.cells.length > 0);
-  // The toggle answers first, and the words follow without holding up a touch.
-  const pointed = useDeferredValue(showVowels);
   return (
-    <ShowVowelsContext value={pointed}>
+    <ShowVowelsContext value={showVowels}>
       <Screen
         back
         subject={pastHeadword && <VerbTitle verb={verb} />}
@@ -44,12 +40,7 @@ export function VerbCard({ verb, target }: { verb: Verb; target: CardTarget }): 
               onChange={setTab}
             />
             {tab === "forms" ? (
-              <FormsTab
-                verb={verb}
-                markedCells={target.cells}
-                anchor={anchor}
-                complete={complete}
-              />
+              <FormsTab verb={verb} markedCells={target.cells} anchor={anchor} current={tense} />
             ) : (
               <RelatedTab verb={verb} markedWord={target.derived} anchor={anchor} />
             )}

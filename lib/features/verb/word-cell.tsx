@@ -1,5 +1,4 @@
-import { use, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, use, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { HebrewText } from "@/lib/components/hebrew-text";
 import { HebrewWord } from "@/lib/components/hebrew-word";
@@ -7,10 +6,31 @@ import { Pressable } from "@/lib/components/pressable";
 import { SpeakerIcon, useSpeaker } from "@/lib/components/speaker-button";
 import { Text } from "@/lib/components/text";
 import type { WrittenWord } from "@/lib/core/hebrew/written-word";
+import { i18n } from "@/lib/i18n/i18n";
 import { useSettings } from "@/lib/stores/settings";
 import { SPACE } from "@/lib/theme/metrics";
 import { ShowVowelsContext } from "./show-vowels";
 import { CELL_PADDING, otherSpelling } from "./table-layout";
+
+interface SoundProps {
+  transcription: string;
+  dimmed: boolean;
+}
+
+/** The part of a cell that the vowel toggle leaves alone. */
+const Sound = memo(function Sound({ transcription, dimmed }: SoundProps): ReactElement {
+  const showTranscription = useSettings((settings) => settings.showTranscription);
+  return (
+    <View style={styles.sound}>
+      <SpeakerIcon dimmed={dimmed} size={16} />
+      {showTranscription && (
+        <Text variant="caption" tone="muted" style={styles.transcription}>
+          {transcription}
+        </Text>
+      )}
+    </View>
+  );
+});
 
 interface WordCellProps {
   word: WrittenWord;
@@ -36,16 +56,14 @@ export function WordCell({
   spellingAbove,
   style,
 }: WordCellProps): ReactElement {
-  const { t } = useTranslation("verb");
   const showVowels = use(ShowVowelsContext);
-  const showTranscription = useSettings((settings) => settings.showTranscription);
   const { play, dimmed, hint } = useSpeaker(word);
   const spelling = otherSpelling(word, showVowels);
   const hebrew = <HebrewWord word={word} showVowels={showVowels} size={fontSize} />;
   return (
     <Pressable
       label={`${showVowels ? word.text : word.plain}, ${description}`}
-      accessibilityHint={hint ?? t("listen")}
+      accessibilityHint={hint ?? i18n.t("verb:listen")}
       onPress={play}
       style={[styles.cell, style]}
     >
@@ -61,14 +79,7 @@ export function WordCell({
         </View>
       )}
       <View style={styles.under}>
-        <View style={styles.sound}>
-          <SpeakerIcon dimmed={dimmed} size={16} />
-          {showTranscription && (
-            <Text variant="caption" tone="muted" style={styles.transcription}>
-              {word.transcription}
-            </Text>
-          )}
-        </View>
+        <Sound transcription={word.transcription} dimmed={dimmed} />
         {spelling !== null && spelling !== spellingAbove && (
           <HebrewText size={16} tone="muted" style={styles.spelling}>
             {spelling}
