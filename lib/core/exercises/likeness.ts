@@ -2,11 +2,12 @@
 import type { Cell } from "../conjugation/grammar";
 import type { Dictionary } from "../dictionary/dictionary";
 import type { PlacedWord } from "../dictionary/find-words";
-import type { Verb } from "../dictionary/types";
+import type { Sense, Verb } from "../dictionary/types";
 import { stripMarks } from "../hebrew/typed-text";
 import type { WrittenWord } from "../hebrew/written-word";
 
-function meaningsOf({ senses }: Verb): string[] {
+/** Both aspects of each sense, without its hint. */
+export function meaningsOf(senses: readonly Sense[]): string[] {
   return senses
     .flatMap(({ text, perfective }) => (perfective ? [text, perfective] : [text]))
     .map((meaning) => meaning.toLowerCase().replaceAll("ё", "е"));
@@ -14,8 +15,8 @@ function meaningsOf({ senses }: Verb): string[] {
 
 /** Hints are ignored, and either aspect counts: «сказать» meets «говорить/сказать». */
 export function shareMeaning(a: Verb, b: Verb): boolean {
-  const meanings = meaningsOf(a);
-  return meaningsOf(b).some((meaning) => meanings.includes(meaning));
+  const meanings = meaningsOf(a.senses);
+  return meaningsOf(b.senses).some((meaning) => meanings.includes(meaning));
 }
 
 /** Many Israelis say neither ה nor a glottal stop, so those tell no words apart. */

@@ -1,10 +1,21 @@
 /** Picks the wrong options of a choice question, so that exactly one option is right. */
+import type { Verb } from "../dictionary/types";
 import { lookAlike, readingsOf, shareMeaning, soundAlike } from "./likeness";
+import { nearnessTest } from "./near-meaning";
 import { inRandomOrder } from "./random";
-import { targetsOf } from "./targets";
+import { headwordOf, targetsOf } from "./targets";
 import type { ChoiceExercise, Material, Target } from "./types";
 
 export const OPTION_COUNT = 4;
+
+/** How many verbs of a binyan, on each side of the target by frequency, count as like it. */
+const NEIGHBOURS = { commoner: 30, rarer: 10 } as const;
+
+/** Mostly commoner verbs, which a learner is likelier to have met. */
+function ofLikeFrequency(commonestFirst: readonly string[], id: string): string[] {
+  const start = Math.max(commonestFirst.indexOf(id) - NEIGHBOURS.commoner, 0);
+  return commonestFirst.slice(start, start + NEIGHBOURS.commoner + NEIGHBOURS.rarer + 1);
+}
 
 /** The same binyan before any other, and the list before the dictionary once it is long enough. */
 function* verbIdGroups({ dictionary, items }: Material, { verb }: Target): Generator<string[]> {
@@ -13,8 +24,14 @@ function* verbIdGroups({ dictionary, items }: Material, { verb }: Target): Gener
     yield sameBinyan.filter((id) => items.has(id));
     yield [...items.keys()];
   }
+  yield ofLikeFrequency(sameBinyan, verb.id);
   yield sameBinyan;
   yield dictionary.listVerbIds();
+}
+
+/** As a whole, or in a sense marked «груб.». */
+function isVulgar({ style, senses }: Verb): boolean {
+  return style === "vulgar" || senses.some(({ hint }) => hint?.includes("груб"));
 }
 
 /** Other verbs come in the target's own cell, so that the kind of form gives nothing away. */
@@ -23,14 +40,17 @@ function* candidates(
   exercise: ChoiceExercise,
   target: Target,
 ): Generator<Target> {
-  const { dictionary, items, random } = material;
+  const { dictionary, random } = material;
   if (exercise === "listen") yield* inRandomOrder(targetsOf(dictionary, target.verb), random);
+  const isNear = nearnessTest(dictionary, target.verb);
   for (const ids of verbIdGroups(material, target)) {
     for (const id of inRandomOrder(ids, random)) {
       const verb = dictionary.getVerb(id);
-      if (!verb || (verb.style === "vulgar" && !items.has(id))) continue;
-      const words = targetsOf(dictionary, verb);
-      const word = exercise === "heRu" ? words[0] : words.find(({ cell }) => cell === target.cell);
+      if (!verb || isVulgar(verb) || isNear(verb)) continue;
+      const word =
+        exercise === "heRu"
+          ? headwordOf(dictionary, verb)
+          : targetsOf(dictionary, verb).find(({ cell }) => cell === target.cell);
       if (word) yield word;
     }
   }

@@ -99,3 +99,26 @@ test("Listening asks only what has a clip, and a review does without it if nothi
   expect(questions).toHaveLength(10);
   expect(questions.map(({ exercise }) => exercise)).not.toContain("listen");
 });
+
+test("a review with one verb in the queue comes round to every exercise", () => {
+  const first = (reps: number) =>
+    play("review", materialOf([{ ...dueItem("ktb-paal", "2027-03-01T04:00"), reps }])).questions;
+  const exercises = [1, 2, 3, 4, 5].flatMap(first).map(({ exercise }) => exercise);
+  expect(exercises).toEqual(["ruHe", "identify", "write", "listen", "heRu"]);
+});
+
+test("a review skips a verb that left the list, and repeats no other in its place", () => {
+  const [kept, removed, last] = COMMON as [string, string, string];
+  const started = planSession("s", "review", DEFAULT_SETTINGS, materialOf(COMMON.slice(0, 3)), NOW);
+  const material = materialOf([kept, last]);
+  const question = started.question!;
+  const given = { question, answer: { kind: "typed", text: "" }, outcome: "wrong" } as const;
+  const results = [makeResult(started, given, material.items, NOW)];
+  const next = nextQuestion({ ...started, results }, material, NOW);
+  expect(started.verbIds).toContain(removed);
+  expect(next).toMatchObject({
+    length: 2,
+    verbIds: [],
+    question: { target: { verb: { id: last } } },
+  });
+});

@@ -33,6 +33,8 @@ export interface Session {
   exercises: readonly Exercise[];
   /** The verbs to ask about, the next one first. */
   verbIds: readonly string[];
+  /** A verb that was asked about goes to the end of `verbIds`. */
+  repeats: boolean;
   /** Null once the session is over. */
   question: Question | null;
   shownAt: Date;
@@ -45,18 +47,27 @@ export function currentResult({ question, results }: Session): Result | undefine
   return last?.question === question ? last : undefined;
 }
 
+function startingFrom<Item>(items: readonly Item[], turn: number): Item[] {
+  const start = turn % items.length;
+  return [...items.slice(start), ...items.slice(0, start)];
+}
+
+/** Verbs that have left the list, or that cannot be asked about, are dropped. */
 export function nextQuestion(session: Session, material: Material, now: Date): Session {
-  const { exercises, verbIds, results } = session;
+  const { exercises, results, repeats } = session;
   const over = { ...session, question: null };
   if (results.length >= session.length) return over;
   const asked = results.map(({ question }) => question.target);
-  const turn = results.length % exercises.length;
-  for (const [index, verbId] of verbIds.entries()) {
-    for (const exercise of [...exercises.slice(turn), ...exercises.slice(0, turn)]) {
+  const listed = session.verbIds.filter((verbId) => material.items.has(verbId));
+  for (const [index, verbId] of listed.entries()) {
+    for (const exercise of startingFrom(exercises, results.length)) {
       const question = makeQuestion(material, exercise, verbId, asked);
       if (!question) continue;
-      // Verbs that could not be asked about are dropped, and this one goes to the end.
-      return { ...session, question, shownAt: now, verbIds: [...verbIds.slice(index + 1), verbId] };
+      const rest = listed.slice(index + 1);
+      const next = { ...session, question, shownAt: now };
+      if (repeats) return { ...next, verbIds: [...rest, verbId] };
+      const length = Math.min(session.length, results.length + 1 + rest.length);
+      return { ...next, verbIds: rest, length };
     }
   }
   return over;
@@ -66,25 +77,28 @@ export function nextQuestion(session: Session, material: Material, now: Date): S
 export function planSession(
   id: string,
   kind: SessionKind,
-  { sessionSize, direction }: Pick<Settings, "sessionSize" | "direction">,
+  { sessionSize: length, direction }: Pick<Settings, "sessionSize" | "direction">,
   material: Material,
   now: Date,
 ): Session {
   const { items, random } = material;
-  const due = reviewQueue(items.values(), now).map(({ verbId }) => verbId);
+  const queue = reviewQueue(items.values(), now);
+  const due = queue.map(({ verbId }) => verbId);
   const plan =
     kind === "review"
       ? {
-          length: Math.min(sessionSize, due.length),
-          exercises: REVIEW_EXERCISES[direction],
+          // Each review of a verb starts further on, so that short queues meet every exercise too.
+          exercises: startingFrom(REVIEW_EXERCISES[direction], queue[0]?.reps ?? 0),
           verbIds: due,
+          repeats: false,
         }
       : {
-          length: sessionSize,
           exercises: [kind],
           verbIds: [...new Set([...due, ...inRandomOrder(items.keys(), random)])],
+          repeats: true,
         };
-  return nextQuestion({ id, ...plan, question: null, shownAt: now, results: [] }, material, now);
+  const session = { id, length, ...plan, question: null, shownAt: now, results: [] };
+  return nextQuestion(session, material, now);
 }
 
 /** Only the session's first answer on a verb that is in the queue is graded. */
@@ -121,6 +135,13 @@ export function withGrade(result: Result, grade: Grade): Result {
 /** The verb's new schedule, or null if the answer leaves it as it is. */
 export function itemAfter({ before, attempt }: Result): StudyItem | null {
   return before && attempt.grade && reschedule(before, attempt.grade, new Date(attempt.at));
+}
+
+/** False once the verb was removed, added anew or answered elsewhere: a new grade must not undo that. */
+export function standsInSchedule(result: Result, items: Material["items"]): boolean {
+  const written = itemAfter(result);
+  const listed = items.get(result.attempt.verbId);
+  return written !== null && listed?.dueAt === written.dueAt && listed.reps === written.reps;
 }
 
 export interface Score {

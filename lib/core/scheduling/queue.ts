@@ -21,8 +21,10 @@ export function turnsOf(items: Iterable<StudyItem>, now: Date): Turn[] {
     return at >= today && at < tomorrow;
   });
   const fresh = turns.filter(({ item }) => item.state === "new").sort(byTime);
-  for (const waiting of fresh.slice(Math.max(NEW_PER_DAY - introducedToday.length, 0))) {
-    waiting.at = Math.max(waiting.at, tomorrow);
+  const allowed = NEW_PER_DAY - introducedToday.length;
+  for (const [place, turn] of fresh.entries()) {
+    // A verb added under a clock that ran ahead does not wait for that time to come.
+    turn.at = place < allowed ? Math.min(turn.at, now.getTime()) : tomorrow;
   }
   return turns.sort(byTime);
 }
