@@ -12,13 +12,12 @@ interface Attempts {
   latest: Attempt | null;
 }
 
-function unread(): Attempts {
-  return { log: new AttemptLog(userStorage), latest: null };
-}
+export const useAttempts = create<Attempts>(() => ({
+  log: new AttemptLog(userStorage),
+  latest: null,
+}));
 
-export const useAttempts = create<Attempts>(unread);
-
-/** Appends the attempt, or corrects the last one if it has the same id. */
+/** Appends the attempt, or corrects a recent one that has the same id. */
 export function recordAttempt(attempt: Attempt): void {
   void useAttempts.getState().log.put(attempt);
   useAttempts.setState({ latest: attempt });
@@ -36,5 +35,5 @@ export async function loadAttempts(): Promise<Attempt[]> {
 
 /** Drops what is known of the history, which is read again when it is next needed. */
 export function forgetAttempts(): void {
-  useAttempts.setState(unread());
+  useAttempts.setState({ log: new AttemptLog(userStorage) });
 }

@@ -10,7 +10,7 @@ import {
 } from "@/lib/device/reminders";
 import { i18n } from "@/lib/i18n/i18n";
 import { updateSettings, useSettings } from "./settings";
-import { useStudyList } from "./study-list";
+import { knownItems, useStudyList } from "./study-list";
 import { showToast } from "./toast";
 
 /** Lets the screen draw first, and gathers the changes of an import into one. */
@@ -47,8 +47,7 @@ async function wantedTimes(): Promise<Date[]> {
     showToast(i18n.t("study:reminders.revoked"));
   }
   const { remindersOn, reminderTime } = useSettings.getState();
-  const { items } = useStudyList.getState();
-  return remindersOn ? reminderTimes(items.values(), reminderTime, new Date()) : [];
+  return remindersOn ? reminderTimes(knownItems().values(), reminderTime, new Date()) : [];
 }
 
 /** Keeps the phone's reminders in step with the list and the settings, until it is stopped. */

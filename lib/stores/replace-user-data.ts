@@ -19,7 +19,9 @@ function watchChanges(): { stop: () => void; repeatOver: (data: UserData) => voi
       }
     }),
     useStudyList.subscribe(({ items }) => (itemsAfter = items)),
-    useAttempts.subscribe(({ latest }) => latest && attempts.set(latest.id, latest)),
+    useAttempts.subscribe(({ latest }, before) => {
+      if (latest && latest !== before.latest) attempts.set(latest.id, latest);
+    }),
   ];
 
   function repeatOver(data: UserData): void {

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { newStudyItem, studyItemSchema, type StudyItem } from "@/lib/core/user-data/study-item";
+import { dictionary } from "@/lib/device/bundled-dictionary";
 import { userStorage } from "./storage";
 
 export const STUDY_ITEMS_NAME = "studyItems";
@@ -13,6 +14,20 @@ export const useStudyList = create<StudyList>(() => ({ items: new Map() }));
 
 export function useIsStudied(verbId: string): boolean {
   return useStudyList((list) => list.items.has(verbId));
+}
+
+let verbIds: ReadonlySet<string> | undefined;
+const knownOf = new WeakMap<StudyList["items"], StudyList["items"]>();
+
+/**
+ * The list without verbs that the dictionary lacks, as after going back to an older release.
+ * Those stay in the storage and in backups, but could never leave the queue.
+ */
+export function knownItems({ items }: StudyList = useStudyList.getState()): StudyList["items"] {
+  const ids = (verbIds ??= new Set(dictionary.listVerbIds()));
+  const known = knownOf.get(items) ?? new Map([...items].filter(([id]) => ids.has(id)));
+  knownOf.set(items, known);
+  return known;
 }
 
 function changeItems(change: (items: Map<string, StudyItem>) => void): void {

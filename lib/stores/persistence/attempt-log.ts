@@ -37,7 +37,7 @@ export class AttemptLog {
   constructor(private readonly storage: UserStorage) {}
 
   /**
-   * Appends the attempt, or corrects the last one if it has the same id.
+   * Appends the attempt, or corrects the one with the same id on the last page.
    * Resolves once the storage has it to save. Never rejects.
    */
   async put(attempt: Attempt): Promise<void> {
@@ -45,8 +45,8 @@ export class AttemptLog {
     // With no readable index, any page might be somebody's history.
     const canSave = this.storage.canSave(INDEX_NAME);
     const last = pages[pages.length - 1];
-    if (last?.[last.length - 1]?.id === attempt.id) {
-      pages[pages.length - 1] = [...last.slice(0, -1), attempt];
+    if (last?.some(({ id }) => id === attempt.id)) {
+      pages[pages.length - 1] = last.map((stored) => (stored.id === attempt.id ? attempt : stored));
     } else if (last && last.length < PAGE_SIZE) {
       pages[pages.length - 1] = [...last, attempt];
     } else {

@@ -58,6 +58,22 @@ export class UserStorage {
     });
   }
 
+  /** Follows the data if another tab has replaced it. Removes nothing, and never rejects. */
+  refresh(): Promise<void> {
+    return this.enqueue(async () => {
+      try {
+        const stored = await readRoot(this.options.store);
+        if (!stored) this.rootIsStored = false;
+        else if (stored.format !== this.format) throw new Error("Another tab runs another release");
+        else if (stored.generation !== this.root?.generation) this.startFrom(stored);
+      } catch (error) {
+        this.root = null;
+        this.options.onError("Following another tab", error);
+        this.options.onStatus({ readFailed: true });
+      }
+    });
+  }
+
   /** Undefined if there is no such value or it is unreadable (see `canSave`). Never rejects. */
   read<Value>(name: string, schema: ZodType<Value>): Promise<Value | undefined> {
     return this.enqueue(async () => {
