@@ -116,6 +116,62 @@ test("a whole review of five exercises is played, summed up and shown in Progres
   await expectAccessible(page);
 });
 
+test("the second half of a double tap neither skips the feedback nor answers the next question", async ({
+  page,
+}) => {
+  await addVerbs(page, "ktb-paal", "lmd-paal");
+  await button(page, "Start review").click();
+  const lastTile = page.getByTestId("option").last();
+  await lastTile.hover();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  // At the foot of the screen, a tile and Next take each other's place.
+  async function doubleTap() {
+    for (const gap of [150, 1000]) {
+      await page.touchscreen.tap(300, 815);
+      await page.clock.runFor(gap);
+    }
+  }
+  await doubleTap();
+  await expect(page.getByText("1 of 2")).toBeVisible();
+  await expect(page.getByTestId("feedback")).toBeVisible();
+  await doubleTap();
+  await expect(page.getByText("2 of 2")).toBeVisible();
+  await expect(page.getByTestId("feedback")).toHaveCount(0);
+});
+
+test("two tabs keep each other's verbs and answers, also after a reset in one", async ({
+  page,
+  context,
+}) => {
+  test.slow();
+  async function answerOne(tab: Page, due: number) {
+    await tab.bringToFront();
+    await expect(tab.getByText(`Due today: ${due}`)).toBeVisible();
+    await button(tab, "Start review").click();
+    await tab.getByTestId("option").first().click();
+    await tab.getByRole("radio", { name: "Good" }).click();
+    await button(tab, "Back").click();
+  }
+  const other = await context.newPage();
+  await addVerbs(page, "ktb-paal");
+  await addVerbs(other, "lmd-paal", "dbr-piel");
+  await answerOne(page, 3);
+  await answerOne(other, 2);
+  await answerOne(page, 1);
+  await openApp(other, "/progress");
+  await expect(other.getByRole("img", { name: /today: \d of 3 correct/ })).toBeVisible();
+
+  await openTab(other, "Settings");
+  await button(other, "Reset progress").click();
+  await button(other, "Reset").click();
+  await expect(page.getByRole("heading", { name: "Add verbs from the dictionary" })).toBeVisible();
+  await addVerbs(other, "hlk-paal");
+  await answerOne(page, 1);
+  await openApp(other, "/progress");
+  await expect(other.getByRole("img", { name: /today: \d of 1 correct/ })).toBeVisible();
+});
+
 test("a swipe removes a verb from the list, and Undo brings it back", async ({ page }) => {
   await addVerbs(page, "ktb-paal");
   await openTab(page, "Progress");

@@ -81,7 +81,7 @@ export function DayChart({ days, now }: { days: readonly DayCount[]; now: Date }
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.xs, padding: SPACE.md },
-  axis: { flexDirection: "row", justifyContent: "space-between" },
+  axis: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
   legend: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md },
   key: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   swatch: { width: 12, height: 12, borderRadius: 2 },

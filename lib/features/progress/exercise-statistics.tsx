@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ChoiceRow } from "@/lib/components/choice-row";
 import { Section } from "@/lib/components/section";
 import { Text } from "@/lib/components/text";
+import { useTextRoom } from "@/lib/components/text-room";
 import { EXERCISES, type Exercise } from "@/lib/core/user-data/attempt";
 import { SPACE } from "@/lib/theme/metrics";
 import { DayChart } from "./day-chart";
@@ -16,15 +17,16 @@ interface ExerciseStatisticsProps {
 }
 
 function TableRow({ cells, head }: { cells: string[]; head?: boolean }): ReactElement {
+  const { cramped } = useTextRoom();
   return (
-    <View role="row" accessible style={styles.row}>
+    <View role="row" accessible style={[styles.row, cramped && styles.wrapped]}>
       {cells.map((cell, column) => (
         <Text
           key={column}
           role={head ? "columnheader" : "cell"}
           variant={head ? "caption" : "body"}
           tone={head ? "muted" : "text"}
-          style={column === 0 ? styles.name : styles.figure}
+          style={column > 0 ? styles.figure : cramped ? styles.nameAbove : styles.name}
         >
           {cell}
         </Text>
@@ -50,7 +52,7 @@ export function ExerciseStatistics({ statistics, now }: ExerciseStatisticsProps)
 
   const { tally } = statistics;
   return (
-    <>
+    <View style={styles.sections}>
       <Section title={t("exercises.heading")}>
         <View role="table" aria-label={t("exercises.heading")} style={styles.table}>
           <TableRow
@@ -76,14 +78,17 @@ export function ExerciseStatistics({ statistics, now }: ExerciseStatisticsProps)
         />
         <DayChart days={tally.byDay(charted === "all" ? EXERCISES : [charted], now)} now={now} />
       </Section>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  sections: { gap: SPACE.sm, paddingBottom: SPACE.sm },
   note: { padding: SPACE.md },
   table: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   row: { flexDirection: "row", gap: SPACE.xs, paddingVertical: SPACE.xs },
   name: { flex: 2.2 },
+  wrapped: { flexWrap: "wrap" },
+  nameAbove: { width: "100%" },
   figure: { flex: 1, textAlign: "right" },
 });

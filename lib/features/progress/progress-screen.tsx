@@ -9,7 +9,7 @@ import { Divider, SectionHeading } from "@/lib/components/section";
 import { useNow } from "@/lib/components/use-now";
 import { turnsOf } from "@/lib/core/scheduling/queue";
 import type { StudyItem } from "@/lib/core/user-data/study-item";
-import { useStudyList } from "@/lib/stores/study-list";
+import { knownItems, useStudyList } from "@/lib/stores/study-list";
 import { SPACE } from "@/lib/theme/metrics";
 import { ExerciseStatistics } from "./exercise-statistics";
 import { StudyRow } from "./study-row";
@@ -76,7 +76,7 @@ function Report({ items, statistics, now }: ReportProps): ReactElement {
 const ReportWhileFocused = memo(Report, (_, next) => !next.focused);
 
 export function ProgressScreen(): ReactElement {
-  const items = useStudyList((list) => list.items);
+  const items = useStudyList(knownItems);
   const statistics = useStatistics();
   const now = useNow();
   const focused = useIsFocused();

@@ -6,6 +6,7 @@ import { HebrewWord } from "@/lib/components/hebrew-word";
 import { Icon } from "@/lib/components/icons";
 import { Pressable } from "@/lib/components/pressable";
 import { Text } from "@/lib/components/text";
+import { useTextRoom } from "@/lib/components/text-room";
 import type { Count } from "@/lib/core/statistics/tally";
 import type { StudyItem } from "@/lib/core/user-data/study-item";
 import { dictionary } from "@/lib/device/bundled-dictionary";
@@ -41,6 +42,7 @@ function Row({ item, dueAt, count, now, first, last, onOpen }: StudyRowProps): R
   const { t } = useTranslation("progress");
   const { t: study } = useTranslation("study");
   const theme = useTheme();
+  const { cramped } = useTextRoom();
   const { verbId, state, intervalDays } = item;
   const verb = useMemo(() => dictionary.getVerb(verbId), [verbId]);
   // A new verb is never overdue.
@@ -66,8 +68,8 @@ function Row({ item, dueAt, count, now, first, last, onOpen }: StudyRowProps): R
         onPress={() => onOpen(verbId)}
         style={[styles.row, theme.fill.surface]}
       >
-        <View style={styles.verb}>
-          <Text numberOfLines={2} style={styles.gloss}>
+        <View style={cramped ? styles.stacked : styles.verb}>
+          <Text numberOfLines={2} style={!cramped && styles.gloss}>
             {verb?.translations[0] ?? verbId}
           </Text>
           {verb && <HebrewWord word={verb.headword} highlight={false} />}
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   verb: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  stacked: { flexDirection: "column-reverse" },
   gloss: { flex: 1 },
   remove: { flex: 1, alignItems: "flex-end", justifyContent: "center", padding: SPACE.lg },
 });

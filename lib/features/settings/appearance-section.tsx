@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChoiceRow } from "@/lib/components/choice-row";
 import { Section } from "@/lib/components/section";
+import { useTextRoom } from "@/lib/components/text-room";
 import { LANGUAGE_SETTINGS } from "@/lib/core/user-data/settings";
 import { updateSettings, useSettings } from "@/lib/stores/settings";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
@@ -21,6 +22,7 @@ function Swatch({ theme: { fill, border } }: { theme: Theme }): ReactElement {
 export function AppearanceSection(): ReactElement {
   const { t } = useTranslation("settings");
   const settings = useSettings();
+  const { cramped } = useTextRoom();
   return (
     <Section title={t("appearance.heading")}>
       <ChoiceRow
@@ -28,7 +30,7 @@ export function AppearanceSection(): ReactElement {
         options={THEMES.map((theme, value) => ({
           value,
           label: t(`themes.${theme.name}`),
-          preview: <Swatch theme={theme} />,
+          preview: !cramped && <Swatch theme={theme} />,
         }))}
         value={settings.theme}
         onChange={(theme) => updateSettings({ theme })}

@@ -5,6 +5,7 @@ import { HebrewWord } from "@/lib/components/hebrew-word";
 import { Icon } from "@/lib/components/icons";
 import { MixedText } from "@/lib/components/mixed-text";
 import { Pressable } from "@/lib/components/pressable";
+import { useTextRoom } from "@/lib/components/text-room";
 import { glossOf } from "@/lib/core/exercises/targets";
 import type { Answer, ChoiceExercise, Target } from "@/lib/core/exercises/types";
 import { useTheme } from "@/lib/stores/settings";
@@ -19,10 +20,27 @@ interface ChoiceTilesProps {
   answer: Answer | undefined;
 }
 
+/** Generous widths of a letter, in points, by which a tile tells that no word would break. */
+const LETTER_WIDTH = { russian: 9.5, hebrew: 16 } as const;
+const BORDER = 2;
+const TILE_INSET = 2 * (SPACE.xs + BORDER);
+
+function wordWidths({ verb, word }: Target, inRussian: boolean): number[] {
+  if (!inRussian) return [word.plain.length * LETTER_WIDTH.hebrew];
+  return glossOf(verb)
+    .split(" ")
+    .map(({ length }) => length * LETTER_WIDTH.russian);
+}
+
+/** Two by two, or one under another where a word is too long for that. They fill the room left. */
 export function ChoiceTiles({ exercise, target, options, answer }: ChoiceTilesProps): ReactElement {
   const { t } = useTranslation("study");
   const theme = useTheme();
+  const { width, fontScale } = useTextRoom();
   const inRussian = exercise === "heRu";
+  const longestWord = Math.max(...options.flatMap((option) => wordWidths(option, inRussian)));
+  const inPairs = 2 * (longestWord * fontScale + TILE_INSET) + 3 * SPACE.sm <= width;
+  const rows = inPairs ? [options.slice(0, 2), options.slice(2)] : options.map((it) => [it]);
 
   function tile(option: Target, index: number): ReactElement {
     const chosen = answer?.kind === "option" && answer.option === option;
@@ -36,8 +54,8 @@ export function ChoiceTiles({ exercise, target, options, answer }: ChoiceTilesPr
         onPress={() => submitAnswer({ kind: "option", option })}
         style={[
           styles.tile,
-          inRussian ? styles.wide : styles.half,
           theme.fill[look?.ground ?? "surface"],
+          theme.border[look?.tone ?? "surface"],
         ]}
       >
         {inRussian ? (
@@ -47,7 +65,7 @@ export function ChoiceTiles({ exercise, target, options, answer }: ChoiceTilesPr
         )}
         {look && (
           <View style={styles.mark}>
-            <Icon name={look.icon} tone={look.tone} size={20} />
+            <Icon name={look.icon} tone={look.tone} size={18} />
           </View>
         )}
       </Pressable>
@@ -56,16 +74,25 @@ export function ChoiceTiles({ exercise, target, options, answer }: ChoiceTilesPr
 
   return (
     <View role="group" aria-label={t("session.options")} style={styles.tiles}>
-      {options.map(tile)}
+      {rows.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map(tile)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  tile: { flexGrow: 1, paddingVertical: SPACE.sm, borderRadius: RADIUS },
-  wide: { flexBasis: "100%", minHeight: 64, paddingHorizontal: SPACE.lg + SPACE.xs },
-  half: { flexBasis: "45%", minHeight: 104, paddingHorizontal: SPACE.xs },
+  tiles: { flexGrow: 3, gap: SPACE.sm },
+  row: { flexGrow: 1, flexDirection: "row", gap: SPACE.sm },
+  tile: {
+    flex: 1,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 12,
+    borderWidth: BORDER,
+    borderRadius: RADIUS,
+  },
   gloss: { textAlign: "center" },
-  mark: { position: "absolute", top: SPACE.xs, right: SPACE.xs },
+  mark: { position: "absolute", top: 0, right: 0 },
 });

@@ -7,7 +7,7 @@ import { useNow } from "@/lib/components/use-now";
 import { workload } from "@/lib/core/scheduling/queue";
 import { momentLabel } from "@/lib/i18n/date-labels";
 import { useTheme } from "@/lib/stores/settings";
-import { useStudyList } from "@/lib/stores/study-list";
+import { knownItems, useStudyList } from "@/lib/stores/study-list";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { openSession } from "./navigation";
 
@@ -15,7 +15,7 @@ export function DueCard(): ReactElement {
   const { t } = useTranslation("study");
   const theme = useTheme();
   const now = useNow();
-  const items = useStudyList((list) => list.items);
+  const items = useStudyList(knownItems);
   const { dueNow, dueToday, nextDueAt } = workload(items.values(), now);
   const when = nextDueAt && dueNow === 0 ? momentLabel(t, nextDueAt, now) : t("when.now");
   return (

@@ -6,6 +6,7 @@ import { Icon, type IconName } from "@/lib/components/icons";
 import { Pressable } from "@/lib/components/pressable";
 import { SectionHeading } from "@/lib/components/section";
 import { Text } from "@/lib/components/text";
+import { useTextRoom } from "@/lib/components/text-room";
 import { canListen } from "@/lib/core/exercises/question";
 import { EXERCISES, type Exercise } from "@/lib/core/user-data/attempt";
 import { useTheme } from "@/lib/stores/settings";
@@ -24,11 +25,12 @@ const ICONS: Record<Exercise, IconName> = {
 function Tile({ exercise, locked }: { exercise: Exercise; locked: boolean }): ReactElement {
   const { t } = useTranslation("study");
   const theme = useTheme();
+  const { cramped } = useTextRoom();
   return (
     <Pressable
       disabled={locked}
       onPress={() => openSession(exercise)}
-      style={[styles.tile, theme.fill.surface]}
+      style={[styles.tile, cramped && styles.wide, theme.fill.surface]}
     >
       <Icon
         name={locked ? "locked" : ICONS[exercise]}
@@ -72,5 +74,6 @@ const styles = StyleSheet.create({
     padding: SPACE.sm,
     borderRadius: RADIUS,
   },
+  wide: { flexBasis: "100%" },
   text: { textAlign: "center" },
 });

@@ -6,7 +6,9 @@ import { HebrewWord } from "@/lib/components/hebrew-word";
 import { Icon } from "@/lib/components/icons";
 import { MixedText } from "@/lib/components/mixed-text";
 import { SpeakerButton } from "@/lib/components/speaker-button";
+import { TapShield } from "@/lib/components/tap-shield";
 import { Text } from "@/lib/components/text";
+import { useTextRoom } from "@/lib/components/text-room";
 import type { Result } from "@/lib/core/exercises/session";
 import { glossOf } from "@/lib/core/exercises/targets";
 import { useSettings, useTheme } from "@/lib/stores/settings";
@@ -21,12 +23,14 @@ export function Feedback({ result }: { result: Result }): ReactElement {
   const { t } = useTranslation("study");
   const { t: grammar } = useTranslation("grammar");
   const theme = useTheme();
+  const { cramped } = useTextRoom();
   const showTranscription = useSettings((settings) => settings.showTranscription);
   const { question, answer, outcome, attempt } = result;
   const { verb, word } = question.target;
   const verdict = attempt.correct ? "correct" : "wrong";
   const look = VERDICT_LOOKS[verdict];
   const heading = t(`feedback.${verdict}`);
+  const grades = attempt.grade && <GradePicker grade={attempt.grade} />;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(heading), [heading]);
 
@@ -39,10 +43,6 @@ export function Feedback({ result }: { result: Result }): ReactElement {
             {heading}
           </Text>
         </View>
-        {answer.kind === "typed" && !attempt.correct && (
-          <MixedText tone="muted">{t("feedback.yourAnswer", { text: answer.text })}</MixedText>
-        )}
-        {outcome === "finalLetter" && <MixedText>{t("feedback.finalLetter")}</MixedText>}
         <View style={[styles.row, styles.spread]}>
           <Text tone="muted" style={styles.transcription}>
             {showTranscription && word.transcription}
@@ -61,9 +61,15 @@ export function Feedback({ result }: { result: Result }): ReactElement {
         <Text variant="caption" tone="muted">
           {`${formLabel(grammar, question.target)} · ${grammar(`binyan.${verb.binyan}`)}`}
         </Text>
+        {answer.kind === "typed" && !attempt.correct && (
+          <MixedText tone="muted">{t("feedback.yourAnswer", { text: answer.text })}</MixedText>
+        )}
+        {outcome === "finalLetter" && <MixedText>{t("feedback.finalLetter")}</MixedText>}
+        {cramped && <View style={styles.scrolledGrades}>{grades}</View>}
       </ScrollView>
-      {attempt.grade && <GradePicker grade={attempt.grade} />}
+      {!cramped && grades}
       <Button title={t("feedback.next")} onPress={goToNextQuestion} />
+      <TapShield />
     </View>
   );
 }
@@ -79,6 +85,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.xs },
   row: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   spread: { flexWrap: "wrap", justifyContent: "space-between" },
+  scrolledGrades: { marginTop: SPACE.sm, marginHorizontal: -SPACE.sm },
   transcription: { flexShrink: 1 },
   word: { flexShrink: 1 },
 });

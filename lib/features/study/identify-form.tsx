@@ -78,6 +78,7 @@ export function IdentifyForm({ answered }: { answered: boolean }): ReactElement 
           title={t("session.check")}
           disabled={!cell || !binyan}
           onPress={() => cell && binyan && submitAnswer({ kind: "analysis", cell, binyan })}
+          style={styles.check}
         />
       )}
     </>
@@ -86,5 +87,6 @@ export function IdentifyForm({ answered }: { answered: boolean }): ReactElement 
 
 const styles = StyleSheet.create({
   label: { paddingHorizontal: SPACE.xs },
+  check: { marginTop: "auto" },
   waiting: { paddingHorizontal: SPACE.xs, paddingVertical: 13 },
 });

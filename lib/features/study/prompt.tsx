@@ -6,6 +6,7 @@ import { MixedText } from "@/lib/components/mixed-text";
 import { SegmentedTabs } from "@/lib/components/segmented-tabs";
 import { SpeakerButton } from "@/lib/components/speaker-button";
 import { Text } from "@/lib/components/text";
+import { useTextRoom } from "@/lib/components/text-room";
 import { glossOf } from "@/lib/core/exercises/targets";
 import type { Question } from "@/lib/core/exercises/types";
 import type { WrittenWord } from "@/lib/core/hebrew/written-word";
@@ -50,6 +51,7 @@ function ListeningMode(): ReactElement {
 
 function Subject({ question: { exercise, target } }: { question: Question }): ReactElement {
   const { t } = useTranslation("grammar");
+  const { cramped } = useTextRoom();
   if (exercise === "listen") return <Sound word={target.word} />;
   if (exercise === "heRu" || exercise === "identify") {
     return (
@@ -65,7 +67,7 @@ function Subject({ question: { exercise, target } }: { question: Question }): Re
   }
   return (
     <>
-      <MixedText testID="prompt" variant="title" style={styles.text}>
+      <MixedText testID="prompt" variant={cramped ? "label" : "title"} style={styles.text}>
         {glossOf(target.verb)}
       </MixedText>
       <Text variant="label" tone="accent" style={styles.text}>
@@ -84,7 +86,7 @@ export function Prompt({ question, answered }: PromptProps): ReactElement {
   const { t } = useTranslation("study");
   return (
     <>
-      <View style={styles.prompt}>
+      <View style={[styles.prompt, question.exercise !== "identify" && styles.spacious]}>
         <Text variant="caption" tone="muted" style={styles.text}>
           {t(`session.task.${question.exercise}`)}
         </Text>
@@ -96,7 +98,9 @@ export function Prompt({ question, answered }: PromptProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  prompt: { minHeight: 112, justifyContent: "center", gap: SPACE.sm, padding: SPACE.sm },
+  prompt: { justifyContent: "center", gap: SPACE.sm, padding: SPACE.sm },
+  // Not above chips, which would move under the finger as their rows come and go.
+  spacious: { flexGrow: 2 },
   text: { textAlign: "center" },
   replay: { alignSelf: "center", width: 120, height: 72, borderRadius: RADIUS },
 });

@@ -3,7 +3,9 @@ import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Screen } from "@/lib/components/screen";
+import { TapShield } from "@/lib/components/tap-shield";
 import { Text } from "@/lib/components/text";
+import { useTextRoom } from "@/lib/components/text-room";
 import { currentResult, scoreOf, SESSION_KINDS } from "@/lib/core/exercises/session";
 import { SPACE } from "@/lib/theme/metrics";
 import { ChoiceTiles } from "./choice-tiles";
@@ -18,6 +20,7 @@ import { TypedAnswer } from "./typed-answer";
 export function SessionScreen(): ReactElement | null {
   const { t } = useTranslation("study");
   const params = useLocalSearchParams();
+  const { cramped } = useTextRoom();
   const kind = SESSION_KINDS.find((known) => known === params.kind);
   const session = useSession((state) => state.session);
   const typesWhatIsHeard = useSession((state) => state.typesWhatIsHeard);
@@ -30,7 +33,9 @@ export function SessionScreen(): ReactElement | null {
   if (!kind) return <Redirect href="/study" />;
   if (!session) return null;
   const { question, results, length } = session;
-  const title = kind === "review" ? t("session.review") : t(`exercise.${kind}`);
+  const name = kind === "review" ? t("session.review") : t(`exercise.${kind}`);
+  // Large text would break the name, and the question needs the room more.
+  const title = cramped ? undefined : name;
   if (!question) {
     if (results.length === 0) return <Redirect href="/study" />;
     return <Summary title={title} score={scoreOf(session)} />;
@@ -56,6 +61,7 @@ export function SessionScreen(): ReactElement | null {
       <Prompt question={question} answered={result !== undefined} />
       {"options" in question && !typed && <ChoiceTiles {...question} answer={result?.answer} />}
       {question.exercise === "identify" && <IdentifyForm answered={result !== undefined} />}
+      <TapShield />
     </Screen>
   );
 }

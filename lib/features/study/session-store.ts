@@ -6,6 +6,7 @@ import {
   makeResult,
   nextQuestion,
   planSession,
+  standsInSchedule,
   withGrade,
 } from "@/lib/core/exercises/session";
 import type { Result, Session, SessionKind } from "@/lib/core/exercises/session";
@@ -17,7 +18,7 @@ import { randomId } from "@/lib/device/random-id";
 import { recordAttempt } from "@/lib/stores/attempts";
 import { hasClip } from "@/lib/stores/audio";
 import { useSettings } from "@/lib/stores/settings";
-import { putStudyItem, useStudyList } from "@/lib/stores/study-list";
+import { knownItems, putStudyItem } from "@/lib/stores/study-list";
 
 interface SessionState {
   session: Session | null;
@@ -33,7 +34,7 @@ export const useSession = create<SessionState>(() => ({
 }));
 
 export function studyMaterial(): Material {
-  return { dictionary, items: useStudyList.getState().items, hasClip, random: Math.random };
+  return { dictionary, items: knownItems(), hasClip, random: Math.random };
 }
 
 export function startSession(kind: SessionKind): void {
@@ -47,7 +48,7 @@ export function closeSession(): void {
   useSession.setState({ session: null });
 }
 
-function keep(session: Session, earlier: readonly Result[], result: Result): void {
+function record(session: Session, earlier: readonly Result[], result: Result): void {
   useSession.setState({ session: { ...session, results: [...earlier, result] } });
   recordAttempt(result.attempt);
   const item = itemAfter(result);
@@ -61,9 +62,8 @@ export function submitAnswer(answer: Answer): Retry | null {
   const { question } = session;
   const outcome = judge(dictionary, question, answer);
   if (!isOutcome(outcome)) return outcome;
-  const { items } = useStudyList.getState();
-  const result = makeResult(session, { question, answer, outcome }, items, new Date());
-  keep(session, session.results, result);
+  const result = makeResult(session, { question, answer, outcome }, knownItems(), new Date());
+  record(session, session.results, result);
   vibrateForAnswer(result.attempt.correct);
   return null;
 }
@@ -71,7 +71,8 @@ export function submitAnswer(answer: Answer): Retry | null {
 export function changeGrade(grade: Grade): void {
   const { session } = useSession.getState();
   const result = session && currentResult(session);
-  if (result) keep(session, session.results.slice(0, -1), withGrade(result, grade));
+  if (!result || !standsInSchedule(result, knownItems())) return;
+  record(session, session.results.slice(0, -1), withGrade(result, grade));
 }
 
 export function goToNextQuestion(): void {

@@ -1,14 +1,16 @@
-import { screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import * as haptics from "expo-haptics";
 import { CELL_FEATURES } from "@/lib/core/conjugation/grammar";
 import { dictionary } from "@/lib/device/bundled-dictionary";
 import { pronounLabel } from "@/lib/i18n/grammar-labels";
 import { i18n } from "@/lib/i18n/i18n";
 import { loadAttempts } from "@/lib/stores/attempts";
+import { readUserData } from "@/lib/stores/backup";
+import { removeFromStudyList } from "@/lib/stores/study-list";
 import { fakeAudio } from "@/tests/support/fake-audio";
 import { memoryStorage } from "@/tests/support/memory-storage";
 import { press, restartApp, settle } from "@/tests/support/render-app";
-import { dueItem } from "@/tests/support/study";
+import { dueItem, makeItem } from "@/tests/support/study";
 import {
   chooseOption,
   currentQuestion,
@@ -158,4 +160,28 @@ test("a failed save is shown during a session, and made good later", async () =>
   await restartApp("/study");
   expect(await loadAttempts()).toHaveLength(1);
   expect(itemOf("ktb-paal")).toMatchObject({ state: "review" });
+});
+
+test("changing the grade does not bring back a verb that was removed meanwhile", async () => {
+  await renderWith("/session/review", ONE_VERB);
+  await chooseOption("right");
+  await act(() => Promise.resolve(removeFromStudyList("ktb-paal")));
+  await press("radio", "Easy");
+  expect(itemOf("ktb-paal")).toBeUndefined();
+});
+
+test("a verb that the dictionary lacks is not due, and stays in the data", async () => {
+  await renderWith("/study", { verbs: [dueItem("gone", "2027-03-01T04:00"), "ktb-paal"] });
+  expect(screen.getByText("Due today: 1")).toBeOnTheScreen();
+  await press("button", "Start review");
+  await chooseOption("right");
+  await restartApp("/study");
+  expect(screen.getByRole("button", { name: "Start review" })).toBeDisabled();
+  expect((await readUserData()).data.studyItems).toHaveLength(2);
+});
+
+test("a new verb added while the clock ran ahead can be reviewed at once", async () => {
+  const verbs = [makeItem("ktb-paal", { dueAt: "2030-01-01T12:00:00.000Z" })];
+  await renderWith("/study", { verbs });
+  expect(screen.getByRole("button", { name: "Start review" })).toBeEnabled();
 });

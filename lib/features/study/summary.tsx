@@ -5,11 +5,17 @@ import { Button } from "@/lib/components/button";
 import { Screen } from "@/lib/components/screen";
 import { Section } from "@/lib/components/section";
 import { SettingRow } from "@/lib/components/setting-row";
+import { TapShield } from "@/lib/components/tap-shield";
 import type { Score } from "@/lib/core/exercises/session";
 import { SPACE } from "@/lib/theme/metrics";
 import { returnToHub } from "./navigation";
 
-export function Summary({ title, score }: { title: string; score: Score }): ReactElement {
+interface SummaryProps {
+  title: string | undefined;
+  score: Score;
+}
+
+export function Summary({ title, score }: SummaryProps): ReactElement {
   const { t } = useTranslation("study");
   const { correct, total, rescheduled } = score;
   return (
@@ -24,6 +30,7 @@ export function Summary({ title, score }: { title: string; score: Score }): Reac
         </Section>
         <Button title={t("summary.done")} onPress={returnToHub} />
       </View>
+      <TapShield />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, TextInput, View } from "react-native";
 import { HebrewKeyboard } from "@/lib/components/hebrew-keyboard";
 import { IconButton } from "@/lib/components/icon-button";
 import { MixedText } from "@/lib/components/mixed-text";
+import { TapShield } from "@/lib/components/tap-shield";
 import { isEmptyAnswer, isInOtherScript } from "@/lib/core/exercises/judge";
 import { glossOf } from "@/lib/core/exercises/targets";
 import type { Question, Retry } from "@/lib/core/exercises/types";
@@ -19,6 +20,7 @@ export function TypedAnswer({ question }: { question: Question }): ReactElement 
   const theme = useTheme();
   const system = useSession((state) => state.usesSystemKeyboard);
   const [text, setText] = useState("");
+  const [focused, setFocused] = useState(false);
   const [retry, setRetry] = useState<Retry | null>(null);
 
   function explain(reason: Retry | null): string | null {
@@ -45,6 +47,7 @@ export function TypedAnswer({ question }: { question: Question }): ReactElement 
   }
 
   const message = explain(isInOtherScript(text) ? "notHebrew" : retry);
+  const outline = focused || !system ? "accent" : "surface";
   return (
     <View>
       {message !== null && (
@@ -52,7 +55,7 @@ export function TypedAnswer({ question }: { question: Question }): ReactElement 
           {message}
         </MixedText>
       )}
-      <View style={[styles.field, theme.fill.surface]}>
+      <View style={[styles.field, theme.fill.surface, theme.border[outline]]}>
         <IconButton
           icon={system ? "fromHebrew" : "keyboard"}
           tone="accent"
@@ -67,6 +70,8 @@ export function TypedAnswer({ question }: { question: Question }): ReactElement 
           placeholderTextColor={theme.colors.muted}
           value={text}
           onChangeText={change}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           onSubmitEditing={check}
           submitBehavior="submit"
           inputMode={system ? "text" : "none"}
@@ -77,6 +82,8 @@ export function TypedAnswer({ question }: { question: Question }): ReactElement 
           autoCorrect={false}
           spellCheck={false}
           keyboardAppearance={theme.dark ? "dark" : "light"}
+          cursorColor={theme.colors.accent}
+          maxFontSizeMultiplier={1.5}
           style={[styles.input, text === "" ? styles.blank : styles.hebrew, theme.text.text]}
         />
         <IconButton
@@ -89,15 +96,25 @@ export function TypedAnswer({ question }: { question: Question }): ReactElement 
         />
       </View>
       {!system && <HebrewKeyboard value={text} onChange={change} />}
+      <TapShield />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   message: { paddingHorizontal: SPACE.md, paddingTop: SPACE.xs },
-  field: { flexDirection: "row", margin: 6, borderRadius: RADIUS },
-  input: { flex: 1, minWidth: 0, minHeight: 56, paddingHorizontal: SPACE.sm, textAlign: "right" },
+  field: { flexDirection: "row", margin: 6, borderWidth: 2, borderRadius: RADIUS },
+  // The field's border shows the focus, in place of the browser's outline.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 56,
+    paddingHorizontal: SPACE.sm,
+    textAlign: "right",
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
   blank: { fontSize: 16 },
   hebrew: { fontFamily: HEBREW_FONT, fontSize: HEBREW_SIZES.table, writingDirection: "rtl" },
-  check: { width: 56, borderRadius: RADIUS },
+  check: { width: 56, margin: 2, borderRadius: RADIUS - 2 },
 });

@@ -58,6 +58,8 @@ export async function runTask(
   task: Task,
   job: (meter: Meter) => Promise<Step | null>,
 ): Promise<void> {
+  // A double tap can land twice before the dialog is drawn.
+  if (useBackupStep.getState().step?.kind === "working") return;
   let shown: number | undefined;
   function report(fraction: number): void {
     const percent = Math.floor(fraction * 100);
