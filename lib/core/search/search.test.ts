@@ -43,9 +43,18 @@ describe("order", () => {
     ["the reading that agrees with the pronoun", "הוא נכתב", ["written", "write"]],
     ["a main sense, a side sense, then a phrase", "писать", ["write", "record", "sign"]],
     ["a negative sense before the verb that it negates", "не хватать", ["lack", "grab"]],
+    ["the sense whose hint has the other word", "писать от руки", ["record", "write"]],
     ["a whole sense before a phrase", "хватать", ["grab", "lack"]],
   ])("gives %s for %s", (_, query, expected) => {
     expect(ids(query)).toEqual(expected);
+  });
+
+  it("puts a literary verb's main sense after an everyday verb's side sense", () => {
+    const { rowAt } = smallDictionary([
+      "turn | סור paal | לסור | заходить/зайти | style: literary",
+      "enter | כנס nifal | להיכנס | входить/войти; заходить/зайти",
+    ]).search("зайти");
+    expect([rowAt(0).verb.id, rowAt(1).verb.id]).toEqual(["enter", "turn"]);
   });
 
   it("tells sin from shin only when the dot is typed", () => {

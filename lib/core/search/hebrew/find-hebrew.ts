@@ -3,6 +3,7 @@ import type { Bundle } from "../../dictionary/bundle";
 import { placeOf } from "../../dictionary/slots";
 import { isShortSpelling, slotOf } from "../form-cost";
 import { completionsOf } from "../keys/key-index";
+import { isOneLetterRepeated } from "../keys/near-keys";
 import { byCost } from "../ranking";
 import type { Hit, Ranking } from "../ranking";
 import { completeForms, distantForms, formsByEar, wholeForms } from "./forms";
@@ -14,9 +15,12 @@ import { rootCost, rootFamily } from "./roots";
 
 /** A form of any rarer verb may well be a common one misspelt: לעסות for לעשות. */
 const COMMON_VERBS = 1000;
-/** So may a short word that happens to begin a few longer ones. */
-const SHORT_WORD = 4;
+/** So may a word that only begins a few others. */
 const FEW_RESULTS = 8;
+/** So may a short spelling, or a form behind a proclitic, that costs this much or more. */
+const LIKELY_COST = 10;
+/** A typo cheaper than this comes before an unfinished word behind a proclitic. */
+const EARLY_COST = 13;
 
 /** A main form in its full spelling. */
 function isStandard({ detail }: Hit): boolean {
@@ -44,7 +48,8 @@ function addFamily(family: Hit[], forms: Hit[], ranking: Ranking): void {
   );
 }
 
-function addWholeWords(bundle: Bundle, { words, alone }: HebrewQuery, ranking: Ranking): void {
+/** Returns the forms that matched. */
+function addWholeWords(bundle: Bundle, { words, alone }: HebrewQuery, ranking: Ranking): Hit[] {
   const forms = words.flatMap((word) => wholeForms(bundle, word));
   const [word] = words;
   if (word && alone && !(word.pointed && forms.length > 0)) {
@@ -53,17 +58,18 @@ function addWholeWords(bundle: Bundle, { words, alone }: HebrewQuery, ranking: R
   }
   ranking.add(exactAmong(forms));
   ranking.add(forms);
+  return forms;
 }
 
-/** Completes the first split that can be completed, and returns it. */
+/** Completes the first split that can be completed, and says whether there was one. */
 function addCompletions(
   bundle: Bundle,
   word: TypedWord,
   splits: Split[],
   ranking: Ranking,
-): Split | undefined {
+): boolean {
   const loosely = ranking.count === 0;
-  return splits.find((split) => {
+  return splits.some((split) => {
     const completions = completeForms(bundle, word, split, loosely);
     if (completions)
       ranking.addCompletions(completions, { kind: "form", proclitic: split.proclitic });
@@ -72,27 +78,32 @@ function addCompletions(
 }
 
 function addWords(bundle: Bundle, query: HebrewQuery, ranking: Ranking): void {
-  const { words } = query;
-  const last = words[words.length - 1];
+  const last = query.words[query.words.length - 1];
   if (!last) return;
   const asTyped = { proclitic: "", key: last.key };
 
-  addWholeWords(bundle, query, ranking);
+  const forms = addWholeWords(bundle, query, ranking);
   const matched = ranking.count > 0;
   const completed = !last.closed && addCompletions(bundle, last, [asTyped], ranking);
   const best = ranking.at(0);
   if (best && (last.pointed || ranking.count > FEW_RESULTS)) return;
 
-  const isCommon = best !== undefined && best.verb < COMMON_VERBS;
-  if (isCommon && (matched || last.key.length > SHORT_WORD)) return;
-  ranking.add(words.flatMap((word) => formsByEar(bundle, word)));
-  if (matched || isCommon) return;
-  if (!completed) {
-    const split = addCompletions(bundle, last, [asTyped, ...splitProclitics(last.key)], ranking);
-    // A first letter may be a proclitic by chance, but a chain of them is meant.
-    if (split && split.proclitic.length > 1) return;
-  }
-  ranking.add(words.flatMap((word) => distantForms(bundle, word)));
+  const isPlain =
+    best?.reason.kind === "root" ||
+    forms.some((hit) => hit.cost < LIKELY_COST || (!hit.reason.proclitic && isStandard(hit)));
+  if (best && isPlain && best.verb < COMMON_VERBS) return;
+  const words = query.words.filter(({ key }) => !isOneLetterRepeated(key));
+  if (words.length === 0) return;
+  ranking.add(words.flatMap((word) => formsByEar(bundle, word, isPlain)));
+  if (isPlain) return;
+
+  // A first letter may be a proclitic by chance, so a typo is tried before the word behind it.
+  const splits = matched || completed ? [] : [asTyped, ...splitProclitics(last.key)];
+  const distant = words.flatMap((word) => distantForms(bundle, word));
+  const isLate = ({ reason, cost }: Hit): boolean => Boolean(reason.proclitic) || cost > EARLY_COST;
+  ranking.add(distant.filter((hit) => splits.length === 0 || !isLate(hit)));
+  addCompletions(bundle, last, splits, ranking);
+  ranking.add(distant);
 }
 
 export function findHebrew(bundle: Bundle, text: string, ranking: Ranking): void {

@@ -25,15 +25,18 @@ const PROCLITIC_LETTER_COST = 0.7;
 /** Under a prefix with more keys than this, checking each one would take too long. */
 const MAX_KEYS_TO_NARROW = 200;
 
-const VOWEL_LETTER = 1;
-const ALIKE_LETTER = 2;
-const SEVERAL_CHANGES = 5;
-const SPELT_BY_EAR = groupRewrites([
-  ...interchangeable(["ו ", "י "], VOWEL_LETTER),
-  ...interchangeable(["טת", "כק", "כח", "אעה", "סש", "בו"], ALIKE_LETTER),
-]);
-const TYPO_COST = 5;
-const COST_PER_EAR_UNIT = 1.5;
+/** After a preposition, מכירה is "sale" before it is "she knows". */
+const PARTICIPLE_AFTER_PREPOSITION_COST = 3.5;
+
+const SEVERAL_CHANGES = 3;
+const ALIKE_LETTERS = interchangeable(["טת", "כק", "כח", "אעה", "סש", "בו"], 1);
+const ALIKE = groupRewrites(ALIKE_LETTERS);
+const SPELT_BY_EAR = groupRewrites([...interchangeable(["ו ", "י "], 1), ...ALIKE_LETTERS]);
+const CHANGE_BY_EAR_COST = 2.8;
+const TYPO_COST = 3.5;
+const UNLIKELY_TYPO_COST = 2.5;
+/** A loose guess that costs more than this is likelier to be random letters. */
+const MAX_GUESS_COST = 17;
 
 function agrees(subject: Subject, place: Place): boolean {
   if (place.kind !== "cell") return true;
@@ -55,6 +58,8 @@ function hitsOf(bundle: Bundle, word: TypedWord, split: Split, changeCost = 0): 
     if (!canFollow(proclitic, place)) continue;
     let cost = formCost(posting) + changeCost + proclitic.length * PROCLITIC_LETTER_COST;
     if (word.subject && !agrees(word.subject, place)) cost += WRONG_SUBJECT_COST;
+    if (place.kind === "cell" && /[בלכמ]$/.test(proclitic))
+      cost += PARTICIPLE_AFTER_PREPOSITION_COST;
     // With marks, the short spelling is the usual one.
     if (word.pointed && isShortSpelling(detail)) cost -= SHORT_SPELLING_COST;
     hits.push({ verb, detail, cost, reason, key });
@@ -105,26 +110,31 @@ export function completeForms(
   return postings.length > 0 ? listCompletions(postings, formCost) : null;
 }
 
-function hitsByEar(bundle: Bundle, word: TypedWord, split: Split, budget: number): Hit[] {
-  const { keys } = bundle.hebrew.forms.whole;
-  return rewrittenKeys(keys, split.key, SPELT_BY_EAR, Math.min(budget, split.key.length - 1))
-    .filter(({ whole, cost }) => whole && cost > 0)
-    .flatMap(({ key, cost }) => hitsOf(bundle, word, { ...split, key }, cost * COST_PER_EAR_UNIT));
+/** Forms with one letter that sounds alike or, with `vowelLetters`, one ו or י more or fewer. */
+export function formsByEar(bundle: Bundle, word: TypedWord, vowelLetters: boolean): Hit[] {
+  const rewrites = vowelLetters ? SPELT_BY_EAR : ALIKE;
+  return rewrittenKeys(bundle.hebrew.forms.whole.keys, word.key, rewrites, 1)
+    .filter(({ whole, cost }) => whole && cost > 0 && word.key.length > 2)
+    .flatMap(({ key }) => hitsOf(bundle, word, { proclitic: "", key }, CHANGE_BY_EAR_COST));
 }
 
-/** Forms with one letter that sounds alike, or with up to two ו or י more or fewer. */
-export function formsByEar(bundle: Bundle, word: TypedWord): Hit[] {
-  return hitsByEar(bundle, word, { proclitic: "", key: word.key }, ALIKE_LETTER);
-}
-
-/** Forms with several such changes or one typo, with or without a proclitic. */
+/** Forms with more or fewer ו and י, several alike letters or one typo, also after a proclitic. */
 export function distantForms(bundle: Bundle, word: TypedWord): Hit[] {
   const { keys } = bundle.hebrew.forms.whole;
-  const splits = [{ proclitic: "", key: word.key }, ...splitProclitics(word.key)];
-  return splits.flatMap((split) => [
-    ...hitsByEar(bundle, word, split, SEVERAL_CHANGES),
-    ...keysOneTypoAway(keys, split.key).flatMap((key) =>
-      hitsOf(bundle, word, { ...split, key }, TYPO_COST),
-    ),
-  ]);
+  return [{ proclitic: "", key: word.key }, ...splitProclitics(word.key)].flatMap((split) => {
+    // A guess stacked on a proclitic or on other guesses has to give a likely word.
+    const guess = (key: string, cost: number, stacked: boolean): Hit[] =>
+      hitsOf(bundle, word, { ...split, key }, cost).filter(
+        (hit) => !(stacked || split.proclitic) || hit.cost <= MAX_GUESS_COST,
+      );
+    const budget = Math.min(SEVERAL_CHANGES, split.key.length - 2);
+    return [
+      ...rewrittenKeys(keys, split.key, SPELT_BY_EAR, budget)
+        .filter(({ whole, cost }) => whole && cost > 0)
+        .flatMap(({ key, cost }) => guess(key, cost * CHANGE_BY_EAR_COST, cost > 2)),
+      ...keysOneTypoAway(keys, split.key).flatMap(({ key, cost }) =>
+        guess(key, TYPO_COST + cost * UNLIKELY_TYPO_COST, false),
+      ),
+    ];
+  });
 }

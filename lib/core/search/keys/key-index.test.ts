@@ -70,7 +70,8 @@ it("finds exactly the keys one typo away", () => {
         ];
       });
       const expected = new Set(edits.filter((edit) => edit !== text && postings.has(edit)));
-      expect(new Set(keysOneTypoAway(index.whole.keys, text))).toEqual(expected);
+      const found = keysOneTypoAway(index.whole.keys, text).map(({ key }) => key);
+      expect(new Set(found)).toEqual(expected);
     }),
     RUNS,
   );

@@ -15,6 +15,14 @@ export interface NearKey {
 
 /** Shorter words are one typo away from too many others. */
 const MIN_TYPO_LENGTH = 4;
+/** A letter can be dropped or swapped in one way, but added or changed in twenty or thirty. */
+const LIKELY_TYPO = 0;
+const UNLIKELY_TYPO = 1;
+
+/** A key held down, as in «ееее», is no misspelt word. */
+export function isOneLetterRepeated(text: string): boolean {
+  return /^(.)\1{2,}$/.test(text);
+}
 
 export function groupRewrites(rewrites: readonly Rewrite[]): Rewrites {
   const groups = new Map<string, Rewrite[]>();
@@ -78,31 +86,36 @@ export function rewrittenKeys(
   return [...found.values()];
 }
 
-/** The keys that differ from `text` by one letter added, dropped or changed, or by two swapped. */
-export function keysOneTypoAway(automaton: Automaton, text: string): string[] {
+/**
+ * The keys that differ from `text` by one letter added, dropped or changed, or by two swapped.
+ * The cost is 0 for the likelier kinds of typo and 1 for the others.
+ */
+export function keysOneTypoAway(automaton: Automaton, text: string): NearKey[] {
   if (text.length < MIN_TYPO_LENGTH) return [];
-  const found = new Set<string>();
+  const found = new Map<string, NearKey>();
 
-  function tryEnding(node: number, head: string, ending: string): void {
+  function tryEnding(node: number, head: string, ending: string, cost: number): void {
     const end = follow(automaton, node, ending);
-    if (end !== NO_NODE && endsKey(automaton, end)) found.add(head + ending);
+    if (end === NO_NODE || !endsKey(automaton, end)) return;
+    const key = head + ending;
+    found.set(key, { key, cost, whole: true });
   }
 
   for (let at = 0, node = startNode(automaton); at <= text.length && node !== NO_NODE; at++) {
     const head = text.slice(0, at);
     const rest = text.slice(at);
     const afterNext = rest.slice(1);
-    tryEnding(node, head, afterNext);
-    tryEnding(node, head, rest.charAt(1) + rest.charAt(0) + rest.slice(2));
+    tryEnding(node, head, afterNext, UNLIKELY_TYPO);
+    tryEnding(node, head, rest.charAt(1) + rest.charAt(0) + rest.slice(2), LIKELY_TYPO);
     const labels = labelsOf(automaton, node);
     for (let position = 0; position < labels.length; position++) {
       const child = childAt(automaton, node, position);
       const longer = head + labels.charAt(position);
-      tryEnding(child, longer, rest);
-      tryEnding(child, longer, afterNext);
+      tryEnding(child, longer, afterNext, UNLIKELY_TYPO);
+      tryEnding(child, longer, rest, LIKELY_TYPO);
     }
     node = follow(automaton, node, rest.charAt(0));
   }
   found.delete(text);
-  return [...found];
+  return [...found.values()];
 }

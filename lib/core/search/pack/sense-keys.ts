@@ -1,6 +1,6 @@
 /** The keys under which Russian glosses are found. */
 import { DERIVED_TYPES } from "../../dictionary/types";
-import type { Entry } from "../../dictionary/types";
+import type { Entry, Verb } from "../../dictionary/types";
 import * as cost from "../russian/sense-cost";
 import { isLightWord, russianWords, significantWords } from "../russian/words";
 import { addPosting } from "./pack-key-index";
@@ -16,20 +16,31 @@ export interface WordForms {
 /** Takes a word in lower case with е for ё, and whether it heads a verb's sense. */
 export type Morphology = (word: string, isVerb: boolean) => WordForms;
 
-interface Phrase {
-  gloss: number;
+interface Phrase extends cost.GlossPart {
   words: string[];
-  length: number;
 }
 
-function phrasesOf({ verb, derived }: Entry): Phrase[] {
+const COMMON_VERBS = 1500;
+const EVERYDAY_VERBS = 500;
+
+/** «ложиться» is only a side sense of לשכב, yet more wanted than a rare verb's main sense. */
+function standingOf({ senses, style }: Verb, number: number, gloss: number): number {
+  const sense = senses[gloss - cost.MAIN_SENSE];
+  if (!sense) return cost.DERIVED_WORD;
+  const isAmong = (count: number): boolean => number < count && style !== "literary";
+  if (gloss === cost.MAIN_SENSE)
+    return isAmong(COMMON_VERBS) ? cost.COMMON_MAIN_SENSE : cost.RARE_MAIN_SENSE;
+  return isAmong(EVERYDAY_VERBS) && !sense.hint ? cost.EVERYDAY_SIDE_SENSE : cost.SIDE_SENSE;
+}
+
+function phrasesOf({ verb, derived }: Entry, number: number): Phrase[] {
   const phrase = (gloss: number, text: string): Phrase => {
     const words = significantWords(text);
-    return { gloss, words, length: words.length };
+    return { gloss, words, length: words.length, standing: standingOf(verb, number, gloss) };
   };
   const hint = (gloss: number, text: string): Phrase => {
     const words = russianWords(text).filter((word) => !isLightWord(word));
-    return { gloss, words, length: cost.HINT };
+    return { ...phrase(gloss, text), words, length: cost.HINT };
   };
   return [
     ...verb.senses.flatMap((sense, at) => [
@@ -65,9 +76,10 @@ export function senseKeys(entries: readonly Entry[], formsOf: Morphology): KeyPo
   const keys: KeyPostings = new Map();
   entries.forEach((entry, verb) => {
     const best = new Map<string, { key: string; detail: number }>();
-    for (const { gloss, words, length } of phrasesOf(entry)) {
+    for (const phrase of phrasesOf(entry, verb)) {
+      const { gloss, words, length } = phrase;
       const add = (forms: readonly string[], relation: cost.Relation): void => {
-        const detail = cost.senseDetail(gloss, length, relation);
+        const detail = cost.senseDetail(phrase, relation);
         for (const key of forms) {
           const rival = best.get(`${key} ${gloss}`)?.detail ?? detail;
           if (cost.senseCost({ verb, detail }) > cost.senseCost({ verb, detail: rival })) continue;

@@ -3,12 +3,22 @@ import type { Bundle } from "../../dictionary/bundle";
 import { completionsOf } from "../keys/key-index";
 import type { Ranking } from "../ranking";
 import { matchSounds } from "../sound/find-sound";
-import { glossOf, lengthOf, MAIN_SENSE, senseCost } from "./sense-cost";
-import { continuedBy, guessedPostings, inOneGloss, senseHits, wordPostings } from "./senses";
+import { isEverydaySense, lengthOf, senseCost } from "./sense-cost";
+import {
+  continuedBy,
+  guessedPostings,
+  inOneGloss,
+  senseHits,
+  wholeSenses,
+  wordPostings,
+} from "./senses";
 import { significantWords } from "./words";
 
 const MAX_WORDS = 8;
 const NEGATION = "не";
+const FOR_A_WHILE = "по";
+/** No transcription is spelt like this. */
+const RUSSIAN_SPELLING = /[ыщ]|[тчаеияуо]ь$|ть?ся$/;
 const EXACT = { kind: "sense" } as const;
 const UNFINISHED = { kind: "sense", unfinished: true } as const;
 const APPROXIMATE = { kind: "sense", approximate: true } as const;
@@ -17,6 +27,17 @@ function addWord(bundle: Bundle, word: string, ranking: Ranking): void {
   ranking.add(senseHits(wordPostings(bundle, word), EXACT));
   const completions = completionsOf(bundle.russian, word, senseCost);
   if (completions) ranking.addCompletions(completions, EXACT);
+  // «почитать» and «поесть» are mostly «читать» and «есть», whatever else a gloss makes of them.
+  const best = ranking.at(0)?.details[0];
+  if (word.startsWith(FOR_A_WHILE) && best !== undefined && !isEverydaySense(best)) {
+    const plainVerb = wholeSenses(wordPostings(bundle, word.slice(FOR_A_WHILE.length)));
+    ranking.add(
+      senseHits(
+        plainVerb.filter(({ detail }) => isEverydaySense(detail)),
+        APPROXIMATE,
+      ),
+    );
+  }
 }
 
 /** «не хватает» is a sense of its own, while «не знает» is only «знать» negated. */
@@ -42,16 +63,11 @@ function addPartsOfPhrase(bundle: Bundle, words: string[], ranking: Ranking): vo
       ? (known[at] ?? [])
       : guessedPostings(bundle, word).flat(),
   );
-  ranking.add(senseHits(inOneGloss(postings), APPROXIMATE, words.length));
-  for (const ofWord of [...known, ...(ranking.count > 0 ? [] : postings)]) {
-    const senses = ofWord.filter(({ detail }) => glossOf(detail) >= MAIN_SENSE);
-    ranking.add(
-      senseHits(
-        senses.filter(({ detail }) => lengthOf(detail) === 1),
-        APPROXIMATE,
-      ),
-    );
-  }
+  const recognised = postings.filter((ofWord) => ofWord.length > 0);
+  if (recognised.length > 1)
+    ranking.add(senseHits(inOneGloss(recognised), APPROXIMATE, words.length));
+  for (const ofWord of [...known, ...(ranking.count > 0 ? [] : postings)])
+    ranking.add(senseHits(wholeSenses(ofWord), APPROXIMATE));
 }
 
 export function findRussian(bundle: Bundle, text: string, ranking: Ranking): void {
@@ -70,14 +86,17 @@ export function findRussian(bundle: Bundle, text: string, ranking: Ranking): voi
     if (!hasRussianWord) ranking.add(sounds.exact());
     addPartsOfPhrase(bundle, words, ranking);
   }
+  const addGuesses = (): void => {
+    for (const guesses of words.length === 1 ? guessedPostings(bundle, word) : [])
+      ranking.add(senseHits(guesses, APPROXIMATE));
+  };
+  const looksRussian = RUSSIAN_SPELLING.test(word);
+  if (!isRussian && looksRussian) addGuesses();
   ranking.add(sounds.exact());
   if (isRussian) return;
   const matched = ranking.count > 0;
   ranking.add(sounds.unfinished());
-  if (matched) return;
-  if (words.length === 1) {
-    for (const guesses of guessedPostings(bundle, word))
-      ranking.add(senseHits(guesses, APPROXIMATE));
-  }
+  if (matched || looksRussian) return;
+  addGuesses();
   ranking.add(sounds.approximate());
 }

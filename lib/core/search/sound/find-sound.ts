@@ -3,7 +3,7 @@ import type { Bundle } from "../../dictionary/bundle";
 import { formCost } from "../form-cost";
 import { completionsOf, postingsOf } from "../keys/key-index";
 import type { Posting } from "../keys/key-index";
-import { keysOneTypoAway, rewrittenKeys } from "../keys/near-keys";
+import { isOneLetterRepeated, keysOneTypoAway, rewrittenKeys } from "../keys/near-keys";
 import type { NearKey } from "../keys/near-keys";
 import type { Hit, Ranking, Reason } from "../ranking";
 import { MIN_UNFINISHED_LENGTH, SOUND_REWRITES, spokenPlainly, typedSounds } from "./sound-keys";
@@ -28,9 +28,9 @@ function soundHit(posting: Posting, reason: Reason, key: string, extraCost: numb
 
 export function matchSounds(bundle: Bundle, text: string): SoundMatches {
   const { sounds } = bundle;
-  const typed = typedSounds(text).slice(0, MAX_WORDS);
+  const typed = (isOneLetterRepeated(text) ? [] : typedSounds(text)).slice(0, MAX_WORDS);
   const words = (typed.length > 1 ? [typed.join(""), ...typed] : typed).filter(
-    (word) => word.length <= MAX_LENGTH && /[aeiou]/.test(word),
+    (word) => word.length <= MAX_LENGTH && /[aeiouI]/.test(word),
   );
   const readingsOf = (word: string, budget: number): NearKey[] =>
     rewrittenKeys(sounds.whole.keys, word, SOUND_REWRITES, budget).map((near) => ({
@@ -58,9 +58,7 @@ export function matchSounds(bundle: Bundle, text: string): SoundMatches {
     if (spokenPlainly(word).length < LONG_WORD) return readingsOf(word, 1);
     const near = readingsOf(word, 2).filter(({ whole }) => whole);
     if (near.length > 0) return near;
-    return keysOneTypoAway(sounds.whole.keys, spokenPlainly(word)).map((key) => {
-      return { key, cost: 0, whole: true };
-    });
+    return keysOneTypoAway(sounds.whole.keys, spokenPlainly(word));
   }
 
   const readings = words.map((word) => readingsOf(word, 0));

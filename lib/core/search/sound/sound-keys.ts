@@ -11,9 +11,11 @@ const CYRILLIC: Record<string, string> = {
   л: "l", м: "m", н: "n", о: "o", п: "p", р: "r", с: "s", т: "t", у: "u", ф: "f", х: "x", ц: "c",
   ч: "C", ш: "S", щ: "S", ъ: "", ы: "i", ь: "", э: "e", ю: "Yu", я: "Ya", һ: "h",
 };
+/** `IE` is a Latin "ee", which is both *i* and two vowels. */
 // prettier-ignore
 const LATIN: Record<string, string> = {
-  sh: "S", kh: "x", ch: "x", tz: "c", ph: "f", ck: "k", oo: "u", c: "k", q: "k", w: "v", j: "J",
+  sh: "S", kh: "x", ch: "x", tz: "c", ph: "f", ck: "k", oo: "u", ee: "IE",
+  c: "k", q: "k", w: "v", j: "J",
 };
 const LATIN_SPELLING = new RegExp(Object.keys(LATIN).join("|"), "g");
 
@@ -29,8 +31,14 @@ export const SOUND_REWRITES = groupRewrites([
   ["x", "C", 0],
   ["J", "y", 0],
   ["z", "Z", 0],
+  ["z", "c", 0],
   ["i", "y", 0],
-  ...interchangeable(["e ", "a ", "y ", "ei", "zc"], 1),
+  ["I", "i", 0],
+  ["I", "e", 0],
+  ["E", "", 0],
+  ["E", "e", 0],
+  ...interchangeable(["e ", "a ", "y ", "ei"], 1),
+  ["c", "z", 1],
   ["y", "i", 1],
 ]);
 
@@ -65,5 +73,8 @@ export function typedSounds(text: string): string[] {
 
 /** The likeliest key for a typed word. */
 export function spokenPlainly(typed: string): string {
-  return typed.replace(/(^|[aeiou])Y/g, "$1y").replace(/Y/g, "");
+  return typed
+    .replace(/(^|[aeiou])Y/g, "$1y")
+    .replace(/Y/g, "")
+    .replace(/IE/g, "ee");
 }
