@@ -8,6 +8,11 @@ import { lessonIdFor } from "./lesson-id";
 import { acceptsVerb, openingSlot, slotsOf, verbCriteria, withTense } from "./lesson-verbs";
 
 const lessons = dictionary.getLessons();
+const texts = lessons.flatMap(({ summary, introduction, steps }) => [
+  summary,
+  introduction,
+  ...steps.map(({ explanationRu }) => explanationRu),
+]);
 const verbs = dictionary.listVerbIds().flatMap((id) => dictionary.getVerb(id) ?? []);
 const verb = (id: string): Verb => dictionary.getVerb(id)!;
 const lesson = (id: string) => lessons.find((candidate) => candidate.id === id)!;
@@ -26,6 +31,11 @@ describe("the bundled lessons", () => {
     expect(future?.letters.map(({ radical }) => radical)).toEqual([false, true, true, true]);
   });
 
+  it("put Russian between Hebrew words, so that their order is never in doubt", () => {
+    const sideBySide = /[\u0590-\u05FF]{3,}[ ,:—]+[\u0590-\u05FF]{3,}/;
+    expect(texts.filter((text) => sideBySide.test(text))).toEqual([]);
+  });
+
   it("quote only pointed words that the dictionary has", () => {
     const known = new Set(
       verbs.flatMap(({ id, infinitive }) => [
@@ -33,12 +43,7 @@ describe("the bundled lessons", () => {
         ...dictionary.getForms(id).map(({ text }) => text),
       ]),
     );
-    const quoted = lessons
-      .flatMap(({ summary, introduction, steps }) => [
-        summary,
-        introduction,
-        ...steps.map(({ explanationRu }) => explanationRu),
-      ])
+    const quoted = texts
       .flatMap((text) => text.match(/[\u0590-\u05FF]+/g) ?? [])
       .filter((word) => word !== stripMarks(word));
     expect(quoted.length).toBeGreaterThan(300);
