@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { MAX_IMPORT_BYTES } from "@/lib/core/backup/backup-file";
 import { usableProgress } from "@/lib/core/backup/merge";
 import { readBackup } from "@/lib/core/backup/read-backup";
@@ -10,9 +11,16 @@ import { hasReminderPermission } from "@/lib/device/reminders";
 import { i18n } from "@/lib/i18n/i18n";
 import { mergeBackup, readUserData, replaceWithBackup, resetProgress } from "@/lib/stores/backup";
 import { showToast } from "@/lib/stores/toast";
-import { runTask, showFailure, type PreparedExport, type PreparedImport } from "./backup-steps";
+import {
+  closeDialog,
+  runTask,
+  showFailure,
+  type PreparedExport,
+  type PreparedImport,
+} from "./backup-steps";
 
 async function share({ name, text }: PreparedExport): Promise<null> {
+  if (Platform.OS === "ios") await closeDialog();
   await shareJsonFile(name, text);
   return null;
 }

@@ -40,6 +40,14 @@ function wait(ms: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, ms));
 }
 
+const DIALOG_GONE_MS = 300;
+
+/** iOS presents a system sheet on the open dialog, which then cannot close: so close it first. */
+export function closeDialog(): Promise<void> {
+  showStep(null);
+  return wait(DIALOG_GONE_MS);
+}
+
 export function showFailure(task: Task, error: unknown): void {
   logError(`Backup: ${task}`, error);
   const cause =
