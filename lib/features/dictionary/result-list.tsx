@@ -2,6 +2,7 @@ import { useScrollToTop } from "expo-router";
 import { memo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, VirtualizedList } from "react-native";
+import { renderListScroller } from "@/lib/components/list-scroller";
 import { useTextRoom } from "@/lib/components/text-room";
 import { verbRowHeight } from "@/lib/components/verb-row";
 import type { SearchResult } from "@/lib/core/search/types";
@@ -35,6 +36,7 @@ export const ResultList = memo(function ResultList({
       renderItem={({ index }) => (
         <ResultRow row={result.rowAt(index)} height={height} t={t} grammar={grammar} />
       )}
+      renderScrollComponent={renderListScroller}
       getItemLayout={
         height === undefined
           ? undefined

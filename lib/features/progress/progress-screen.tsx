@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { EmptyStudyList } from "@/lib/components/empty-study-list";
+import { renderListScroller } from "@/lib/components/list-scroller";
 import { Screen } from "@/lib/components/screen";
 import { Divider, SectionHeading } from "@/lib/components/section";
 import { useNow } from "@/lib/components/use-now";
@@ -54,6 +55,7 @@ function Report({ items, statistics, now }: ReportProps): ReactElement {
             </>
           }
           ListEmptyComponent={EmptyStudyList}
+          renderScrollComponent={renderListScroller}
           ItemSeparatorComponent={Divider}
           initialNumToRender={6}
           windowSize={5}
