@@ -1,4 +1,6 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
 
 const config = getDefaultConfig(__dirname);
 const { transformer } = config;
@@ -7,8 +9,13 @@ const { transformer } = config;
 config.cacheVersion = JSON.stringify([require("./app.json"), process.env.AUDIO_PACK_URL]);
 
 // As in React Native's own default, a module runs when it is first used, and not at start.
+// That costs a call at each use of an import, which the tight loops of lib/core are spared.
+const core = path.join(__dirname, "lib/core");
+const blockList = Object.fromEntries(
+  readdirSync(core, { recursive: true }).map((file) => [path.join(core, file), true]),
+);
 transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 // Escaped, a Hebrew or Russian letter takes six bytes instead of two.
