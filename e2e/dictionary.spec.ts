@@ -119,6 +119,21 @@ test("the reason reads left to right, with the Hebrew first", async ({ page }) =
 test.describe("on a small phone", () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
+  for (const [query, cell] of [
+    ["דיברתם", "past.2mp"],
+    ["מדברות", "present.fp"],
+  ] as const) {
+    test(`a card opened at ${cell} stays there while its later tables are drawn`, async ({
+      page,
+    }) => {
+      await openApp(page);
+      await field(page).fill(query);
+      await firstResult(page).click();
+      await expect(page.getByTestId("imperative")).toBeAttached();
+      await expect(page.getByTestId(cell).getByTestId("marked")).toBeInViewport({ ratio: 1 });
+    });
+  }
+
   test("the built-in keyboard types, and leaves results in view", async ({ page }) => {
     await openApp(page);
     await page.getByRole("button", { name: "Hebrew keyboard" }).click();

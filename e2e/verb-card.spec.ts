@@ -81,6 +81,9 @@ for (const width of [195, 320, 390, 768]) {
       await openApp(page, `/verb/${id}`);
       await expect(page.getByTestId("imperative")).toBeVisible();
       for (const marks of ["on", "off"]) {
+        // The tables that are out of view follow the toggle a moment later.
+        const future = expect(page.getByTestId("future"));
+        await (marks === "on" ? future : future.not).toContainText(MARK);
         expect(await brokenWords(page), `${id}, marks ${marks}`).toEqual([]);
         await page.getByRole("switch", { name: "Vowel marks" }).click();
       }
