@@ -31,7 +31,9 @@ interface FormsTabProps {
 
 /** The tables that a card needs in order to open: the first, and any down to the marked cell. */
 function tablesToOpen([marked]: readonly Cell[]): number {
-  return marked ? TENSES.indexOf(CELL_FEATURES[marked].tense) + 1 : 1;
+  const tense = marked ? CELL_FEATURES[marked].tense : "past";
+  // Only the short imperative follows the future, and a second pass would cost more than it saves.
+  return tense === "future" ? TENSES.length : TENSES.indexOf(tense) + 1;
 }
 
 export const FormsTab = memo(function FormsTab({
