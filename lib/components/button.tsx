@@ -48,6 +48,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,

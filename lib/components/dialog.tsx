@@ -7,6 +7,7 @@ import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import type { Tone } from "@/lib/theme/palettes";
 import { Button } from "./button";
 import { MixedText } from "./mixed-text";
+import { TapShield } from "./tap-shield";
 import { Text } from "./text";
 
 export interface DialogAction {
@@ -71,6 +72,7 @@ export function Dialog({
               <Button key={action.title} variant="text" {...action} />
             ))}
           </View>
+          <TapShield key={title} />
         </View>
         {/* After the dialog, so that focus starts inside it. */}
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

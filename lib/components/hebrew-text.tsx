@@ -23,6 +23,9 @@ const IN_HEBREW =
 /** The web cannot shrink text, and would cut it off instead. */
 const SINGLE_LINE = Platform.OS === "web" ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };
 
+/** The height that the font itself gives a line. */
+const FONT_LINE_HEIGHT = 1.36;
+
 export function HebrewText({
   size = "row",
   tone = "text",
@@ -34,11 +37,16 @@ export function HebrewText({
   const theme = useTheme();
   const fontSize = typeof size === "number" ? size : HEBREW_SIZES[size];
   const lineHeight = Math.ceil(fontSize * HEBREW_LINE_HEIGHT);
+  // iOS shrinks a word to almost nothing to fit a fixed line height, so there the room is padding.
+  const room =
+    singleLine && Platform.OS === "ios"
+      ? { paddingVertical: (lineHeight - fontSize * FONT_LINE_HEIGHT) / 2 }
+      : { lineHeight };
   return (
     <Text
       {...IN_HEBREW}
       {...(singleLine && SINGLE_LINE)}
-      style={[styles.text, theme.text[tone], { fontSize, lineHeight, textAlign: align }, style]}
+      style={[styles.text, theme.text[tone], room, { fontSize, textAlign: align }, style]}
       {...rest}
     />
   );

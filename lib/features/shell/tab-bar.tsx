@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Icon } from "@/lib/components/icons";
 import { Pressable } from "@/lib/components/pressable";
 import { Text } from "@/lib/components/text";
@@ -69,11 +69,13 @@ const styles = StyleSheet.create({
   tabs: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, flexDirection: "row" },
   tab: {
     flex: 1,
+    minWidth: 0,
     minHeight: 56,
     alignItems: "center",
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
   },
-  label: { fontSize: 12, lineHeight: 16 },
+  // With a fixed line height, iOS would shrink the label far more than it needs.
+  label: { fontSize: 11.5, lineHeight: Platform.OS === "ios" ? undefined : 16 },
   selected: { fontWeight: "600" },
 });
