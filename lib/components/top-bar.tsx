@@ -7,7 +7,7 @@ import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
 /** A screen opened by a link may have nothing behind it, and then leads to the dictionary. */
-export function goBack(): void {
+function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }

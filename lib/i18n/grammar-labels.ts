@@ -25,7 +25,7 @@ const HEBREW_PRONOUNS: Record<Subject, [text: string, plain: string]> = {
   fp: ["הֵן", "הן"],
 };
 
-export function subjectOf(cell: Cell): Subject {
+function subjectOf(cell: Cell): Subject {
   return cell.slice(cell.indexOf(".") + 1) as Subject;
 }
 

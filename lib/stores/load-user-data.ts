@@ -20,7 +20,7 @@ export async function loadUserData(): Promise<void> {
 }
 
 /** Makes the stores match the storage, as after `userStorage.replaceAll`. Never rejects. */
-export async function reloadUserData(): Promise<void> {
+async function reloadUserData(): Promise<void> {
   forgetAttempts();
   await Promise.all([loadSettings(), loadStudyList()]);
 }

@@ -31,7 +31,7 @@ function verbsByLemma(): Map<string, { id: string; shortLemma: string }[]> {
 }
 
 /** The tokens whose lemma and binyan are in Tomer's index, whether or not the dictionary has them. */
-export function placeTokens(folder: string): Token[] {
+function placeTokens(folder: string): Token[] {
   const verbs = verbsByLemma();
   const listed = new Set(
     readTable(folder, "tomer-verbs.tsv").map(

@@ -6,7 +6,7 @@ import { inRandomOrder } from "./random";
 import { headwordOf, targetsOf } from "./targets";
 import type { ChoiceExercise, Material, Target } from "./types";
 
-export const OPTION_COUNT = 4;
+const OPTION_COUNT = 4;
 
 /** How many verbs of a binyan, on each side of the target by frequency, count as like it. */
 const NEIGHBOURS = { commoner: 30, rarer: 10 } as const;

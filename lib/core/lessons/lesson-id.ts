@@ -6,7 +6,7 @@ import type { Verb } from "../dictionary/types";
 import { isGuttural } from "../hebrew/letter";
 
 // prettier-ignore
-export const ROOT_LESSON_IDS = [
+const ROOT_LESSON_IDS = [
   "guttural", "pe-nun", "pe-yod", "pe-alef", "hollow",
   "lamed-he", "lamed-alef", "doubled", "four-letter", "swap",
 ] as const satisfies readonly RootType[];

@@ -2,7 +2,7 @@ import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import type { StudyItem } from "../user-data/study-item";
 
-export const NEW_PER_DAY = 10;
+const NEW_PER_DAY = 10;
 
 export interface Turn {
   item: StudyItem;

@@ -4,7 +4,7 @@ import type { StudyItem } from "../user-data/study-item";
 import { workload } from "./queue";
 
 /** iOS keeps at most 64 scheduled notifications. */
-export const REMINDER_DAYS = 30;
+const REMINDER_DAYS = 30;
 
 /** `time`, which is "HH:mm", on the given day. */
 export function atTime(day: Date, time: string): Date {

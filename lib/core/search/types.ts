@@ -4,8 +4,7 @@ import type { VerbSummary } from "../dictionary/types";
 
 export const MAX_QUERY_LENGTH = 200;
 
-export const LIST_ORDERS = ["alphabetical", "frequency"] as const;
-export type ListOrder = (typeof LIST_ORDERS)[number];
+export type ListOrder = "alphabetical" | "frequency";
 
 export interface SearchOptions {
   /** Keeps verbs of these binyanim. Empty or absent keeps all. */

@@ -2,7 +2,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { EXERCISES, type Attempt, type Exercise } from "../user-data/attempt";
 
-export const CHART_DAYS = 30;
+const CHART_DAYS = 30;
 
 /** In a backup whose attempts name no session, a pause this long starts a new one. */
 const SESSION_GAP_MS = 30 * 60 * 1000;

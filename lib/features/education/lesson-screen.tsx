@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/lib/components/empty-state";
-import { Screen } from "@/lib/components/screen";
+import { MissingPage } from "@/lib/components/missing-page";
 import type { Verb } from "@/lib/core/dictionary/types";
 import { acceptsVerb } from "@/lib/core/lessons/lesson-verbs";
 import type { Lesson } from "@/lib/core/lessons/types";
@@ -16,7 +15,7 @@ function exampleVerb(lesson: Lesson, askedId: string): Verb | undefined {
 }
 
 export function LessonScreen(): ReactElement {
-  const { t } = useTranslation(["education", "common"]);
+  const { t } = useTranslation("education");
   const { id, verb: askedId = "" } = useLocalSearchParams<{ id: string; verb?: string }>();
   const lesson = dictionary.getLessons().find((candidate) => candidate.id === id);
   const verb = useMemo(() => lesson && exampleVerb(lesson, askedId), [lesson, askedId]);
@@ -32,13 +31,9 @@ export function LessonScreen(): ReactElement {
     );
   }
   return (
-    <Screen back scroll>
-      <EmptyState
-        icon="notFound"
-        title={t("unknown.title")}
-        hint={t("common:notFound.hint")}
-        action={{ title: t("unknown.action"), onPress: () => router.dismissTo("/education") }}
-      />
-    </Screen>
+    <MissingPage
+      title={t("unknown.title")}
+      wayOut={{ title: t("unknown.action"), href: "/education" }}
+    />
   );
 }
