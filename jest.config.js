@@ -10,6 +10,7 @@ const shared = {
 
 /** @type {import("jest").Config} */
 module.exports = {
+  globalSetup: "<rootDir>/scripts/build-for-jest.js",
   testTimeout: 60_000,
   projects: [
     {
