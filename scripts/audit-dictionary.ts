@@ -41,14 +41,15 @@ function describeVerbs(differences: Comparison[]): string[] {
 
 function printDifferences(differences: Comparison[]): void {
   console.log("\nDifferences by class");
-  for (const reason of new Set(differences.map(explain))) {
+  const reasons = differences.map(explain);
+  for (const reason of new Set(reasons)) {
     if (!reason) continue;
-    const cells = differences.filter((difference) => explain(difference) === reason);
+    const cells = differences.filter((_, at) => reasons[at] === reason);
     const verbs = describeVerbs(cells);
     console.log(`  ${reason} (${cells.length} cells, ${verbs.length} verbs)`);
     console.log(verbs.slice(0, EXAMPLES).join("\n"));
   }
-  const unexplained = differences.filter((difference) => !explain(difference));
+  const unexplained = differences.filter((_, at) => !reasons[at]);
   const common = unexplained.filter(({ verb }) => verb.frequencyRank <= MUST_BE_EXPLAINED);
   console.log(
     `  In no class: ${unexplained.length} cells, ${common.length} of them in the ${MUST_BE_EXPLAINED} commonest verbs`,

@@ -1,7 +1,7 @@
 /** Pairs the dictionary's verbs with the references' and compares them cell by cell. */
 import type { Slot } from "@/lib/core/conjugation/pattern";
 import type { Entry, Verb } from "@/lib/core/dictionary/types";
-import { stripMarks } from "@/lib/core/hebrew/typed-text";
+import { skeleton, stripMarks } from "@/lib/core/hebrew/typed-text";
 
 import type { WiktionaryVerb } from "./references";
 
@@ -24,11 +24,6 @@ function cellsOf({ verb, forms }: Entry): Map<Slot, string[]> {
   );
   for (const { cell, text } of forms) cells.set(cell, [...(cells.get(cell) ?? []), text]);
   return cells;
-}
-
-/** A word's consonants, so that differences of pointing and spelling do not hide a verb. */
-function skeleton(word: string): string {
-  return stripMarks(word).replace(/[וי]/g, "");
 }
 
 function indexBy<T>(items: T[], keys: (item: T) => string[]): Map<string, T[]> {

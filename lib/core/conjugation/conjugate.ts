@@ -9,7 +9,7 @@ import type { Target } from "./endings";
 import { CELL_FEATURES, CELLS } from "./grammar";
 import type { Cell, Tense, VariantLabel } from "./grammar";
 import { otherStandard } from "./other-standard";
-import { isPassive } from "./pattern";
+import { isPassive, reclassify } from "./pattern";
 import type { Pattern, Slot } from "./pattern";
 import type { Form } from "./stems";
 
@@ -50,13 +50,16 @@ export function mainLetters(pattern: Pattern, slot: Slot, observe?: Observer): L
   return slotLetters(pattern, EVERYDAY_PLURALS[slot] ?? slot, observe);
 }
 
-function secondForm(pattern: Pattern, cell: Cell): [VariantLabel, Letter[]] | null {
+function secondForm(
+  pattern: Pattern,
+  other: Pattern | null,
+  cell: Cell,
+): [VariantLabel, Letter[]] | null {
   if (cell in EVERYDAY_PLURALS) return ["literary", slotLetters(pattern, cell)];
   const isPastPlural = cell === "past.2mp" || cell === "past.2fp";
   const listed = pattern.exceptions.get(cell);
   if (listed)
     return listed[1] ? [isPastPlural ? "spoken" : "alternative", readPointed(listed[1])] : null;
-  const other = otherStandard(pattern);
   if (isPastPlural && (pattern.binyan === "paal" || pattern.binyan === "hifil"))
     return ["spoken", derive(pattern, { ...targetOf(cell), spoken: true })];
   return other && ["alternative", derive(other, targetOf(cell))];
@@ -64,9 +67,10 @@ function secondForm(pattern: Pattern, cell: Cell): [VariantLabel, Letter[]] | nu
 
 /** Every cell that the verb has, in the order of `CELLS`. */
 export function conjugate(pattern: Pattern): TableCell[] {
+  const other = otherStandard(pattern);
   return CELLS.filter((cell) => hasForm(pattern, CELL_FEATURES[cell].tense)).map((cell) => {
     const main = writeWord(mainLetters(pattern, cell));
-    const second = secondForm(pattern, cell);
+    const second = secondForm(pattern, other, cell);
     const variant = second && { label: second[0], word: writeWord(second[1]) };
     return { cell, main, variant: variant?.word.text === main.text ? null : variant };
   });
@@ -87,10 +91,8 @@ export function passiveParticiple(pattern: Pattern): WrittenWord[] {
   if (binyan !== "paal" && binyan !== "piel" && binyan !== "hifil") {
     throw new Error(`${binyan} has no passive participle`);
   }
-  const classes = new Set([...pattern.classes].filter((word) => word !== "ei"));
   const source: Pattern = {
-    ...pattern,
-    classes,
+    ...reclassify(pattern, ["ei"], []),
     binyan: ({ paal: "paal", piel: "pual", hifil: "hufal" } as const)[binyan],
   };
   const form = binyan === "paal" ? "passive" : "present";

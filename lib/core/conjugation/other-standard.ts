@@ -1,17 +1,14 @@
 /** Kinds of verb that standard Hebrew conjugates in two ways. */
 import { isGuttural, needsPatah } from "../hebrew/letter";
-import { hasWeakLast, isHollow } from "./pattern";
+import { hasWeakLast, isHollow, reclassify } from "./pattern";
 import type { ClassWord, Pattern } from "./pattern";
 import { takesHataf } from "./rules/gutturals";
 
 /** The verb's second way, if it has one. A cell shows it only where it differs from the first. */
 export function otherStandard(pattern: Pattern): Pattern | null {
   const { root, binyan, classes } = pattern;
-  const alternative = (removed: ClassWord[], added: ClassWord[]): Pattern => ({
-    ...pattern,
-    classes: new Set([...[...classes].filter((word) => !removed.includes(word)), ...added]),
-  });
-
+  const alternative = (removed: ClassWord[], added: ClassWord[]): Pattern =>
+    reclassify(pattern, removed, added);
   const toggled = (word: ClassWord): Pattern =>
     classes.has(word) ? alternative([word], []) : alternative([], [word]);
 

@@ -101,6 +101,12 @@ export function parsePattern(source: string): Pattern {
   return { root: readRoot(root), binyan, classes, exceptions };
 }
 
+/** The same verb with some class words taken away and others added. */
+export function reclassify(pattern: Pattern, removed: ClassWord[], added: ClassWord[]): Pattern {
+  const kept = [...pattern.classes].filter((word) => !removed.includes(word));
+  return { ...pattern, classes: new Set([...kept, ...added]) };
+}
+
 /** Piel, pual and hitpael, which double the middle root letter. */
 export function isHeavy({ binyan }: Pattern): boolean {
   return HEAVY.includes(binyan);

@@ -30,3 +30,8 @@ export function stripMarks(text: string): string {
 export function spells(letters: string, word: WrittenWord): boolean {
   return letters === word.plain || letters === stripMarks(word.text);
 }
+
+/** A word without its marks, ו and י: what its short and full spellings have in common. */
+export function skeleton(word: string): string {
+  return stripMarks(word).replace(/[וי]/g, "");
+}

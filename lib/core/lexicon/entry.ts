@@ -16,7 +16,7 @@ import { DERIVED_TYPES } from "../dictionary/types";
 import type { Derived, DerivedType, Entry, VerbForm } from "../dictionary/types";
 import { finalShape, SOUNDED_HE, withoutFinalShapes } from "../hebrew/letter";
 import { readPointed } from "../hebrew/read-pointed";
-import { stripMarks } from "../hebrew/typed-text";
+import { skeleton } from "../hebrew/typed-text";
 import { assembleWord, writeWord } from "../hebrew/write-word";
 import type { WrittenWord } from "../hebrew/written-word";
 import type { LexiconLine } from "./line";
@@ -33,8 +33,7 @@ function rootLetters({ root }: Pattern): string[] {
 function listedNoun(spellings: string): WrittenWord[] {
   const [pointed = "", plain = ""] = spellings.split(" ");
   const { text, audioKey } = writeWord(readPointed(pointed));
-  const consonants = (word: string): string => stripMarks(word).replace(/[וי]/g, "");
-  if (consonants(plain) !== consonants(text))
+  if (skeleton(plain) !== skeleton(text))
     throw new Error(`"${plain}" is not the full spelling of ${text}`);
   return [assembleWord([{ role: "stem", text, plain }], audioKey)];
 }
